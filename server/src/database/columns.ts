@@ -1,0 +1,10 @@
+import { bigint, customType } from 'drizzle-orm/pg-core';
+
+/** A `timestamptz` column that is an ISO 8601 string in TypeScript, as it is on the wire. */
+export const isoTimestamp = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp (3) with time zone',
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+
+/** Milliseconds since the Unix epoch. */
+export const epochMilliseconds = (name: string) => bigint(name, { mode: 'number' });

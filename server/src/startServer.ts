@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener, type Server } from 'node:http';
+import type { Dependencies } from './dependencies.js';
+import { startMaintenance } from './maintenance/startMaintenance.js';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+/** Listens on the configured port. SIGTERM and SIGINT let running requests finish, then close the pool. */
+export async function startServer(app: RequestListener, dependencies: Dependencies): Promise<Server> {
+  const { config, database, logger } = dependencies;
+  const server = createServer(app).listen(config.PORT);
+  await once(server, 'listening');
+  logger.info({ address: server.address() }, 'Listening');
+  server.once('close', startMaintenance(dependencies));
+
+  const shutDown = () => {
+    if (!server.listening) return;
+    logger.info('Shutting down');
+    setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+    server.close(() => void database.$client.end());
+  };
+  process.once('SIGTERM', shutDown);
+  process.once('SIGINT', shutDown);
+  return server;
+}

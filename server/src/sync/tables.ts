@@ -1,0 +1,215 @@
+import { sql } from 'drizzle-orm';
+import {
+  type AnyPgColumn,
+  boolean,
+  check,
+  date,
+  foreignKey,
+  index,
+  jsonb,
+  numeric,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { ownerColumn } from '../auth/tables.js';
+import { epochMilliseconds, isoTimestamp } from '../database/columns.js';
+import {
+  ENTITY_NAMES,
+  FLAG_KINDS,
+  GEAR_CATEGORIES,
+  SHOOT_STATES,
+  VERIFY_RESULTS,
+  WRAP_RESULTS,
+} from './enums.js';
+
+export const entityName = pgEnum('entity_name', ENTITY_NAMES);
+export const gearCategory = pgEnum('gear_category', GEAR_CATEGORIES);
+export const shootState = pgEnum('shoot_state', SHOOT_STATES);
+export const verifyResult = pgEnum('verify_result', VERIFY_RESULTS);
+export const wrapResult = pgEnum('wrap_result', WRAP_RESULTS);
+export const flagKind = pgEnum('flag_kind', FLAG_KINDS);
+
+/** The columns that every entity has besides its fields. `LiveRecord` documents them. */
+const syncColumns = () => ({
+  id: uuid('id').notNull(),
+  syncedAt: epochMilliseconds('synced_at').notNull(),
+  updatedAt: epochMilliseconds('updated_at').notNull(),
+  firstCreatedAt: epochMilliseconds('first_created_at').notNull(),
+  lastCreatedAt: epochMilliseconds('last_created_at').notNull(),
+  lastDeletedAt: epochMilliseconds('last_deleted_at'),
+  fieldUpdatedAt: jsonb('field_updated_at').$type<Record<string, number>>().notNull(),
+});
+
+/** A child references its owner through its parent, which saves one foreign key check for each row. */
+const childOwnerColumn = () => uuid('owner_id').notNull();
+
+type KeyColumns = { ownerId: AnyPgColumn; id: AnyPgColumn; syncedAt: AnyPgColumn };
+
+const syncIndexes = (tableName: string, table: KeyColumns) => [
+  primaryKey({ columns: [table.ownerId, table.id] }),
+  index(`${tableName}_synced_index`).on(table.ownerId, table.syncedAt),
+];
+
+const parentKey = (name: string, columns: [AnyPgColumn, AnyPgColumn], parent: KeyColumns) => [
+  foreignKey({ name: `${name}_fk`, columns, foreignColumns: [parent.ownerId, parent.id] }).onDelete(
+    'cascade',
+  ),
+  index(`${name}_index`).on(...columns),
+];
+
+export const accountSettings = pgTable(
+  'account_settings',
+  { ownerId: ownerColumn(), ...syncColumns(), currency: text('currency').notNull() },
+  (table) => syncIndexes('account_settings', table),
+);
+
+export const gearItems = pgTable(
+  'gear_items',
+  {
+    ownerId: ownerColumn(),
+    ...syncColumns(),
+    name: text('name').notNull(),
+    brand: text('brand'),
+    model: text('model'),
+    serial: text('serial'),
+    category: gearCategory('category').notNull(),
+    highValue: boolean('high_value').notNull(),
+    value: numeric('value', { precision: 12, scale: 3, mode: 'number' }),
+    purchaseDate: date('purchase_date'),
+  },
+  (table) => [...syncIndexes('gear_items', table), check('gear_items_name_check', sql`${table.name} <> ''`)],
+);
+
+export const kits = pgTable(
+  'kits',
+  {
+    ownerId: ownerColumn(),
+    ...syncColumns(),
+    name: text('name').notNull(),
+    clientName: text('client_name'),
+    essentialsHintDismissed: boolean('essentials_hint_dismissed').notNull(),
+  },
+  (table) => [...syncIndexes('kits', table), check('kits_name_check', sql`${table.name} <> ''`)],
+);
+
+export const kitItems = pgTable(
+  'kit_items',
+  {
+    ownerId: childOwnerColumn(),
+    ...syncColumns(),
+    kitId: uuid('kit_id').notNull(),
+    gearId: uuid('gear_id').notNull(),
+    quantity: smallint('quantity').notNull(),
+    required: boolean('required').notNull(),
+  },
+  (table) => [
+    ...syncIndexes('kit_items', table),
+    ...parentKey('kit_items_kit', [table.ownerId, table.kitId], kits),
+    ...parentKey('kit_items_gear', [table.ownerId, table.gearId], gearItems),
+    check('kit_items_quantity_check', sql`${table.quantity} > 0`),
+  ],
+);
+
+export const shoots = pgTable(
+  'shoots',
+  {
+    ownerId: ownerColumn(),
+    ...syncColumns(),
+    title: text('title').notNull(),
+    clientName: text('client_name'),
+    start: isoTimestamp('start_time').notNull(),
+    end: isoTimestamp('end_time').notNull(),
+    address: text('address'),
+    lockboxCode: text('encrypted_lockbox_code'),
+    notes: text('notes').notNull(),
+    kitIds: uuid('kit_ids').array().notNull(),
+    calendarEventId: text('calendar_event_id'),
+    calendarEventSnapshot: jsonb('calendar_event_snapshot'),
+    state: shootState('state').notNull(),
+    leftWithMissing: uuid('left_with_missing').array().notNull(),
+    isCleanRun: boolean('is_clean_run').notNull(),
+    createdAt: isoTimestamp('created_at').notNull(),
+  },
+  (table) => [
+    ...syncIndexes('shoots', table),
+    check('shoots_time_check', sql`${table.end} > ${table.start}`),
+  ],
+);
+
+export const shootItems = pgTable(
+  'shoot_items',
+  {
+    ownerId: childOwnerColumn(),
+    ...syncColumns(),
+    shootId: uuid('shoot_id').notNull(),
+    gearId: uuid('gear_id').notNull(),
+    nameSnapshot: text('name_snapshot').notNull(),
+    categorySnapshot: gearCategory('category_snapshot').notNull(),
+    quantity: smallint('quantity').notNull(),
+    required: boolean('required').notNull(),
+    highValue: boolean('high_value').notNull(),
+    packed: boolean('packed').notNull(),
+    packedCount: smallint('packed_count').notNull(),
+    verifiedPhotoPath: text('verified_photo_path'),
+    verifyResult: verifyResult('verify_result').notNull(),
+    overrideReason: text('override_reason'),
+    wrapResult: wrapResult('wrap_result').notNull(),
+    wrapNote: text('wrap_note'),
+    flaggedCount: smallint('flagged_count').notNull(),
+  },
+  (table) => [
+    ...syncIndexes('shoot_items', table),
+    ...parentKey('shoot_items_shoot', [table.ownerId, table.shootId], shoots),
+    index('shoot_items_photo_index')
+      .on(table.ownerId, table.verifiedPhotoPath)
+      .where(sql`${table.verifiedPhotoPath} is not null`),
+    check('shoot_items_quantity_check', sql`${table.quantity} > 0`),
+    check('shoot_items_packed_check', sql`${table.packed} = (${table.packedCount} >= ${table.quantity})`),
+  ],
+);
+
+export const flagEvents = pgTable(
+  'flag_events',
+  {
+    ownerId: childOwnerColumn(),
+    ...syncColumns(),
+    gearId: uuid('gear_id').notNull(),
+    shootId: uuid('shoot_id'),
+    shootTitleSnapshot: text('shoot_title_snapshot'),
+    kind: flagKind('kind').notNull(),
+    note: text('note'),
+    count: smallint('count').notNull(),
+    totalCount: smallint('total_count').notNull(),
+    at: isoTimestamp('flagged_at').notNull(),
+    cleared: boolean('cleared').notNull(),
+  },
+  (table) => [
+    ...syncIndexes('flag_events', table),
+    ...parentKey('flag_events_gear', [table.ownerId, table.gearId], gearItems),
+  ],
+);
+
+export const tombstones = pgTable(
+  'tombstones',
+  {
+    ownerId: ownerColumn(),
+    entity: entityName('entity').notNull(),
+    id: uuid('id').notNull(),
+    syncedAt: epochMilliseconds('synced_at').notNull(),
+    updatedAt: epochMilliseconds('updated_at').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.id, table.entity] }),
+    index('tombstones_synced_index').on(table.ownerId, table.syncedAt),
+  ],
+);
+
+export const appliedWrites = pgTable(
+  'applied_writes',
+  { ownerId: ownerColumn(), id: uuid('id').notNull() },
+  (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
+);
