@@ -1,0 +1,3 @@
+import type { AppleServices } from '../../src/services/apple/appleServices';
+
+export const createBrowserAppleServices = (): AppleServices => ({});

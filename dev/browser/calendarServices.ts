@@ -1,0 +1,3 @@
+import type { CalendarServices } from '../../src/services/calendar/calendarServices';
+
+export const createBrowserCalendarServices = (): CalendarServices => ({});

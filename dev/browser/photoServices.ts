@@ -1,0 +1,3 @@
+import type { PhotoServices } from '../../src/services/photos/photoServices';
+
+export const createBrowserPhotoServices = (): PhotoServices => ({});

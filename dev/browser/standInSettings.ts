@@ -1,0 +1,2 @@
+/** Reads a stand-in's setting, which the console or a test sets as `localStorage['standIn.<name>']`. */
+export const getStandInSetting = (name: string): string | null => localStorage.getItem(`standIn.${name}`);

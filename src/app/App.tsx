@@ -1,0 +1,60 @@
+import '../../global.css';
+import { useFonts } from 'expo-font';
+import { useState } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { ConfirmProvider } from '../components/confirm-dialog/ConfirmProvider';
+import { Scanlines } from '../components/scanlines/Scanlines';
+import { ToastHost } from '../components/toast/ToastHost';
+import { createDateFormatter } from '../features/dates/createDateFormatter';
+import { type AppRuntime, AppRuntimeContext, useServices } from '../hooks/useServices';
+import type { AppServices } from '../services/AppServices';
+import { createPreferences } from '../services/preferences/createPreferences';
+import { SessionManager } from '../services/session/SessionManager';
+import { FONT_ASSETS } from '../theme/fonts';
+import { AccountNavigator } from './AccountNavigator';
+import { AuthNavigator } from './AuthNavigator';
+import { RecoveryBoundary } from './RecoveryBoundary';
+import { ThemeProvider } from './ThemeProvider';
+
+export const createRuntime = (services: AppServices): AppRuntime => ({
+  ...services,
+  session: new SessionManager(services),
+  preferences: createPreferences(services.storage),
+  dates: createDateFormatter(services.locale.languageTag, services.locale.uses24HourClock),
+});
+
+const RootNavigator = () => {
+  const account = useStore(useServices().session.state, (state) => state.account);
+  return account ? <AccountNavigator key={account.userId} account={account} /> : <AuthNavigator />;
+};
+
+const RuntimeRoot = ({ services }: { services: AppServices }) => {
+  const [runtime] = useState(() => createRuntime(services));
+  return (
+    <AppRuntimeContext value={runtime}>
+      <ThemeProvider>
+        <ConfirmProvider>
+          <RootNavigator />
+        </ConfirmProvider>
+        <ToastHost />
+        <Scanlines />
+      </ThemeProvider>
+    </AppRuntimeContext>
+  );
+};
+
+export const App = ({ services }: { services: AppServices }) => {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  if (!areFontsLoaded && !fontError) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <RecoveryBoundary>
+          <RuntimeRoot services={services} />
+        </RecoveryBoundary>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+};

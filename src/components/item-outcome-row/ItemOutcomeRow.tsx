@@ -1,0 +1,36 @@
+import { findSerialSuffix } from '../../features/packing/checklist';
+import { describeSerialSuffix, describeVerification } from '../../features/packing/describeItem';
+import type { ShootItem } from '../../features/records/types';
+import { appendQuantity, joinDetails } from '../../features/text/text';
+import { getWrapFlag } from '../../features/wrap/wrapProgress';
+import { useRecords } from '../../hooks/useRecords';
+import { Badge } from '../badge/Badge';
+import { CategoryIcon } from '../category-icon/CategoryIcon';
+import { FLAG_TONES, FlagBadge } from '../flag-badge/FlagBadge';
+import { ListRow } from '../list-row/ListRow';
+
+function describeOutcome(item: ShootItem): string {
+  if (item.packedCount === 0) return 'Not packed';
+  return item.wrapResult === 'returned' ? 'Returned' : 'Unchecked';
+}
+
+/** What became of one item of a finished shoot. */
+export const ItemOutcomeRow = ({ item }: { item: ShootItem }) => {
+  const serialSuffix = useRecords((records) => findSerialSuffix(records, item));
+  const flag = getWrapFlag(item);
+  const isShort = item.packedCount > 0 && !item.packed;
+  return (
+    <ListRow
+      title={appendQuantity(item.nameSnapshot, item.quantity)}
+      detail={joinDetails(
+        item.wrapNote,
+        isShort && `${item.packedCount} of ${item.quantity} packed`,
+        describeVerification(item),
+        describeSerialSuffix(serialSuffix),
+      )}
+      detailTone={flag ? FLAG_TONES[flag.kind] : 'muted'}
+      leading={<CategoryIcon category={item.categorySnapshot} />}
+      trailing={flag ? <FlagBadge flag={flag} /> : <Badge label={describeOutcome(item)} />}
+    />
+  );
+};

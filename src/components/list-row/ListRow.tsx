@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Tone } from '../../theme/theme';
+import { AppText } from '../app-text/AppText';
+
+type Props = {
+  title: string;
+  titleTone?: Tone;
+  detail?: string | null;
+  detailTone?: Tone;
+  /** Read by screen readers after the title and the detail, for what `trailing` shows. */
+  statusLabel?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A control of its own, beside the row's touch target. */
+  action?: ReactNode;
+  role?: 'button' | 'checkbox' | 'radio' | 'switch';
+  isChecked?: boolean;
+  disabled?: boolean;
+  onPress?(): void;
+};
+
+const CONTENT_CLASSES = 'min-h-[60px] flex-1 flex-row items-center gap-3 py-2';
+
+export const ListRow = ({
+  title,
+  titleTone,
+  detail,
+  detailTone = 'muted',
+  statusLabel,
+  leading,
+  trailing,
+  action,
+  role = 'button',
+  isChecked,
+  disabled,
+  onPress,
+}: Props) => {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <AppText tone={titleTone} numberOfLines={2}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" tone={detailTone} numberOfLines={3}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  return (
+    <View className="flex-row items-center border-b border-divider">
+      {onPress ? (
+        <Pressable
+          role={role}
+          aria-label={[title, detail, statusLabel].filter(Boolean).join(', ')}
+          aria-checked={isChecked}
+          disabled={disabled}
+          className={`${CONTENT_CLASSES} active:opacity-50`}
+          onPress={() => onPress()}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View className={CONTENT_CLASSES}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+};

@@ -1,0 +1,3 @@
+import type { Shoot } from '../../features/records/types';
+
+export const ReadinessNotices = (_props: { shoot: Shoot }) => null;

@@ -1,0 +1,3 @@
+type Props = { onChoose(serial: string): void };
+
+export const ScanSerialButton = (_props: Props) => null;

@@ -1,0 +1,3 @@
+type Props = { photoPath: string; label: string };
+
+export const VerificationPhoto = (_props: Props) => null;

@@ -1,0 +1,25 @@
+import type { ShootItem } from '../records/types';
+
+export type Verification = Pick<ShootItem, 'verifiedPhotoPath' | 'verifyResult' | 'overrideReason'>;
+
+export const NO_VERIFICATION: Verification = {
+  verifiedPhotoPath: null,
+  verifyResult: 'none',
+  overrideReason: null,
+};
+
+/** These fields always travel together, so that a merge cannot mix two devices' packing. */
+export const UNPACKED_FIELDS = { packed: false, packedCount: 0, ...NO_VERIFICATION } as const;
+
+/** These fields always travel together, so that a merge cannot mix two devices' wrap results. */
+export const UNWRAPPED_FIELDS = { wrapResult: 'pending', wrapNote: null, flaggedCount: 0 } as const;
+
+export const pickVerification = ({
+  verifiedPhotoPath,
+  verifyResult,
+  overrideReason,
+}: Verification): Verification => ({
+  verifiedPhotoPath,
+  verifyResult,
+  overrideReason,
+});

@@ -1,0 +1,38 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from './useServices';
+
+const REVEAL_SECONDS = 30;
+
+/** Reveals a lockbox code after the unlock check. It hides after 30 seconds, on leaving the screen and in the background. */
+export function useLockboxGuard() {
+  const { deviceLock, lifecycle, screenWake } = useServices();
+  const [secondsLeft, setSecondsLeft] = useState(0);
+  const isRevealed = secondsLeft > 0;
+  const hide = useCallback(() => setSecondsLeft(0), []);
+
+  useFocusEffect(useCallback(() => hide, [hide]));
+
+  useEffect(() => {
+    if (!isRevealed) return undefined;
+    const timer = setInterval(() => setSecondsLeft((seconds) => Math.max(seconds - 1, 0)), 1000);
+    const releaseScreen = screenWake.keepAwake();
+    const unsubscribe = lifecycle.subscribe((isInForeground) => {
+      if (!isInForeground) hide();
+    });
+    return () => {
+      clearInterval(timer);
+      releaseScreen();
+      unsubscribe();
+    };
+  }, [isRevealed, hide, lifecycle, screenWake]);
+
+  const restartTimer = () => setSecondsLeft(REVEAL_SECONDS);
+
+  async function reveal() {
+    const isUnlocked = await deviceLock.requestUnlock('Unlock to show the lockbox code').catch(() => false);
+    if (isUnlocked) restartTimer();
+  }
+
+  return { isRevealed, secondsLeft, restartTimer, toggle: () => (isRevealed ? hide() : void reveal()) };
+}

@@ -1,0 +1,3 @@
+import { Screen } from '../../components/screen/Screen';
+
+export const CalendarImportScreen = () => <Screen title="calendar import">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../../components/screen/Screen';
+
+export const DescribeGearScreen = () => <Screen title="describe gear">{null}</Screen>;

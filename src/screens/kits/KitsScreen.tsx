@@ -1,0 +1,51 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo } from 'react';
+import { Button } from '../../components/button/Button';
+import { EmptyView } from '../../components/empty-view/EmptyView';
+import { RecordList } from '../../components/screen/RecordList';
+import { TabScreen } from '../../components/screen/TabScreen';
+import { SectionTitle } from '../../components/section-title/SectionTitle';
+import { sortKits } from '../../features/kits/kitSummary';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRecords } from '../../hooks/useRecords';
+import { KitRow } from './KitRow';
+
+export const KitsScreen = () => {
+  const navigation = useAppNavigation();
+  const refreshProps = usePullToRefresh();
+  const kits = useRecords((records) => records.list('kit'));
+  const sortedKits = useMemo(() => sortKits(kits), [kits]);
+  const openEditor = () => navigation.navigate('KitEditor');
+
+  return (
+    <TabScreen
+      title="Kits"
+      emptyView={
+        kits.length === 0 && (
+          <EmptyView
+            artwork="other"
+            title="No kits yet"
+            message="A kit is the gear for one kind of shoot. Build it once and reuse it."
+          >
+            <Button
+              label="Describe your gear"
+              variant="primary"
+              onPress={() => navigation.navigate('DescribeGear', { startsNewKit: true })}
+            />
+            <Button label="New kit" icon={Plus} onPress={openEditor} />
+          </EmptyView>
+        )
+      }
+      actions={<Button label="New kit" icon={Plus} variant="primary" onPress={openEditor} />}
+    >
+      <RecordList
+        {...refreshProps}
+        data={sortedKits}
+        keyExtractor={(kit) => kit.id}
+        ListHeaderComponent={<SectionTitle title="Your kits" count={kits.length} />}
+        renderItem={({ item }) => <KitRow kit={item} />}
+      />
+    </TabScreen>
+  );
+};

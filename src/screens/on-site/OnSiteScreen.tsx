@@ -1,0 +1,89 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import { View } from 'react-native';
+import { AppText } from '../../components/app-text/AppText';
+import { Button } from '../../components/button/Button';
+import { IconButton } from '../../components/icon-button/IconButton';
+import { Screen } from '../../components/screen/Screen';
+import { ScrollContent } from '../../components/screen/ScrollContent';
+import { type ShootScreenProps, withShoot } from '../../components/screen/withShoot';
+import { ShootNotes } from '../../components/shoot-notes/ShootNotes';
+import { startWrap } from '../../features/wrap/wrapChanges';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCommit } from '../../hooks/useCommit';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import { openShootScreen } from '../../navigation/openShootScreen';
+import { useTheme } from '../../theme/theme';
+import { AddressSection } from './AddressSection';
+import { LockboxPanel } from './LockboxPanel';
+
+const RECORDING_TITLE = (
+  <View className="flex-row items-center gap-2">
+    <View className="h-2.5 w-2.5 rounded-full bg-danger" />
+    <AppText role="heading" tone="danger" className="uppercase">
+      On site
+    </AppText>
+  </View>
+);
+
+const DaylightButton = () => {
+  const { preferences } = useServices();
+  return useTheme().name === 'dark' ? (
+    <IconButton
+      icon={Sun}
+      label="Switch to daylight"
+      onPress={() => preferences.setState({ appearance: 'daylight' })}
+    />
+  ) : (
+    <IconButton
+      icon={Moon}
+      label="Switch to dark"
+      onPress={() => preferences.setState({ appearance: 'dark' })}
+    />
+  );
+};
+
+const OnSite = ({ shoot }: ShootScreenProps) => {
+  const navigation = useAppNavigation();
+  const commit = useCommit();
+  const { dates } = useServices();
+  const now = useNow();
+
+  function openWrap() {
+    if (commit((records) => startWrap(records, shoot.id))) openShootScreen(navigation, 'Wrap', shoot.id);
+  }
+
+  return (
+    <Screen
+      title={RECORDING_TITLE}
+      backButton="close"
+      headerAction={<DaylightButton />}
+      actions={
+        shoot.state !== 'done' && (
+          <Button
+            label={shoot.state === 'wrapping' ? 'Continue wrap' : 'Start wrap'}
+            variant="primary"
+            onPress={openWrap}
+          />
+        )
+      }
+    >
+      <ScrollContent className="gap-3">
+        <View className="gap-1">
+          <AppText variant="title">{shoot.title}</AppText>
+          <AppText variant="heading" tone="muted">
+            {dates.formatDayAndTimeRange(shoot.start, shoot.end, now)}
+          </AppText>
+        </View>
+        <AddressSection address={shoot.address} />
+        <View className="pt-3">
+          <LockboxPanel shoot={shoot} />
+        </View>
+        <ShootNotes shoot={shoot} />
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export const OnSiteScreen = withShoot(OnSite);

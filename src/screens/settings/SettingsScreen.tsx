@@ -1,0 +1,21 @@
+import { ScrollContent } from '../../components/screen/ScrollContent';
+import { TabScreen } from '../../components/screen/TabScreen';
+import { AccountSection } from './AccountSection';
+import { AppearanceSection } from './AppearanceSection';
+import { CalendarSection } from './CalendarSection';
+import { InventorySection } from './InventorySection';
+import { ReminderSection } from './ReminderSection';
+import { SessionSection } from './SessionSection';
+
+export const SettingsScreen = () => (
+  <TabScreen title="Settings">
+    <ScrollContent className="gap-2">
+      <AccountSection />
+      <CalendarSection />
+      <ReminderSection />
+      <InventorySection />
+      <AppearanceSection />
+      <SessionSection />
+    </ScrollContent>
+  </TabScreen>
+);

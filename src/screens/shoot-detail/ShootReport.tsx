@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { ItemOutcomeSection } from '../../components/item-outcome-row/ItemOutcomeSection';
+import { SectionTitle } from '../../components/section-title/SectionTitle';
+import { VerificationPhoto } from '../../components/verification-photo/VerificationPhoto';
+import type { Shoot, ShootItem } from '../../features/records/types';
+import { listWrappedItems } from '../../features/wrap/wrapProgress';
+
+/** The record of a done shoot: what went, what came back, what was skipped, and the photos. */
+export const ShootReport = ({ shoot, items }: { shoot: Shoot; items: readonly ShootItem[] }) => {
+  const isSkipped = (item: ShootItem) => shoot.leftWithMissing.includes(item.id);
+  const photographedItems = items.filter((item) => item.verifiedPhotoPath);
+  return (
+    <>
+      <ItemOutcomeSection title="Skipped at the gate" items={items.filter(isSkipped)} />
+      <ItemOutcomeSection title="What went" items={listWrappedItems(items)} />
+      <ItemOutcomeSection
+        title="Stayed home"
+        items={items.filter((item) => item.packedCount === 0 && !isSkipped(item))}
+      />
+      {photographedItems.length > 0 && (
+        <View className="gap-3">
+          <SectionTitle title="Photos" count={photographedItems.length} />
+          {photographedItems.map(
+            (item) =>
+              item.verifiedPhotoPath && (
+                <VerificationPhoto
+                  key={item.id}
+                  photoPath={item.verifiedPhotoPath}
+                  label={item.nameSnapshot}
+                />
+              ),
+          )}
+        </View>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/app-text/AppText';
+import { Badge } from '../../components/badge/Badge';
+import { CheckMark } from '../../components/check-mark/CheckMark';
+import { FieldError } from '../../components/field-error/FieldError';
+import { ListRow } from '../../components/list-row/ListRow';
+import { SectionTitle } from '../../components/section-title/SectionTitle';
+import { sortKits } from '../../features/kits/kitSummary';
+import type { Kit } from '../../features/records/types';
+import { isKitForClient } from '../../features/shoots/clients';
+import { formatCount, joinDetails } from '../../features/text/text';
+import { useRecords } from '../../hooks/useRecords';
+
+type ChoiceProps = { kit: Kit; isChosen: boolean; isSuggested: boolean; onPress(): void };
+
+const KitChoice = ({ kit, isChosen, isSuggested, onPress }: ChoiceProps) => {
+  const itemCount = useRecords((records) => records.listBy('kitItem', 'kitId', kit.id).length);
+  return (
+    <ListRow
+      role="checkbox"
+      isChecked={isChosen}
+      title={kit.name}
+      detail={joinDetails(formatCount(itemCount, 'item'), kit.clientName)}
+      statusLabel={isSuggested ? 'Suggested' : undefined}
+      leading={<CheckMark isChecked={isChosen} />}
+      trailing={isSuggested && <Badge label="Suggested" tone="foreground" />}
+      onPress={onPress}
+    />
+  );
+};
+
+type Props = { kitIds: string[]; clientName: string | null; error?: string; onToggle(kitId: string): void };
+
+/** Lists the chosen client's kits first. */
+export const KitChoices = ({ kitIds, clientName, error, onToggle }: Props) => {
+  const kits = sortKits(useRecords((records) => records.list('kit')));
+  const isSuggested = (kit: Kit) => isKitForClient(kit, clientName);
+  return (
+    <View>
+      <SectionTitle title="Kits" />
+      {[...kits.filter(isSuggested), ...kits.filter((kit) => !isSuggested(kit))].map((kit) => (
+        <KitChoice
+          key={kit.id}
+          kit={kit}
+          isChosen={kitIds.includes(kit.id)}
+          isSuggested={isSuggested(kit)}
+          onPress={() => onToggle(kit.id)}
+        />
+      ))}
+      {kits.length === 0 && (
+        <AppText variant="caption" tone="muted" className="pt-3">
+          You have no kits yet. Add gear below, and save the list as a kit later.
+        </AppText>
+      )}
+      <FieldError message={error} />
+    </View>
+  );
+};

@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../components/button/Button';
+import { ClientField } from '../../components/client-field/ClientField';
+import { Screen } from '../../components/screen/Screen';
+import { ScrollContent } from '../../components/screen/ScrollContent';
+import { SectionTitle } from '../../components/section-title/SectionTitle';
+import { FormTextField } from '../../components/text-field/FormTextField';
+import { showErrorToast } from '../../components/toast/toast';
+import { createShoot, updateShoot } from '../../features/shoots/shootChanges';
+import { createEmptyShootDraft, getShootDraft, type ShootDraft } from '../../features/shoots/shootDraft';
+import { useCommit } from '../../hooks/useCommit';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditor } from '../../hooks/useEditor';
+import { useServices } from '../../hooks/useServices';
+import { openShootScreen } from '../../navigation/openShootScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { shootSchema } from '../../validation/shootSchema';
+import { LockboxField } from './LockboxField';
+import { ShootGearFields } from './ShootGearFields';
+import { TimeFields } from './TimeFields';
+
+export const ShootEditorScreen = ({ navigation, route }: ScreenProps<'ShootEditor'>) => {
+  const { shootId } = route.params ?? {};
+  const { getTime } = useServices();
+  const commit = useCommit();
+  const { id, isNew, initialDraft } = useEditor(shootId, (records) =>
+    shootId ? getShootDraft(records, shootId) : createEmptyShootDraft(new Date(getTime())),
+  );
+  const { control, handleSubmit, formState } = useForm<ShootDraft>({
+    resolver: zodResolver(shootSchema),
+    defaultValues: initialDraft,
+  });
+  const leave = useDiscardGuard(formState.isDirty);
+
+  const save = handleSubmit(
+    (draft) => {
+      const isSaved = commit((records) =>
+        isNew ? createShoot(records, id, draft) : updateShoot(records, id, initialDraft, draft),
+      );
+      if (isSaved) leave(isNew ? () => openShootScreen(navigation, 'ShootDetail', id) : navigation.goBack);
+    },
+    // The time fields cannot take focus, so they may be scrolled out of view.
+    ({ start, end }) => {
+      const message = (start ?? end)?.message;
+      if (message) showErrorToast(message);
+    },
+  );
+
+  return (
+    <Screen
+      title={isNew ? 'New shoot' : 'Edit shoot'}
+      actions={<Button label="Save shoot" variant="primary" onPress={save} />}
+    >
+      <ScrollContent className="gap-4">
+        <FormTextField control={control} name="title" label="Title" />
+        <ClientField control={control} name="clientName" />
+        <TimeFields control={control} />
+        <SectionTitle title="On site" />
+        <FormTextField control={control} name="address" label="Address (optional)" autoCapitalize="words" />
+        <LockboxField control={control} hasStoredCode={initialDraft.lockboxCode !== null} />
+        <FormTextField multiline control={control} name="notes" label="Notes (optional)" />
+        <ShootGearFields control={control} shootId={id} />
+      </ScrollContent>
+    </Screen>
+  );
+};

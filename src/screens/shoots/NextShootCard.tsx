@@ -1,0 +1,64 @@
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../components/app-text/AppText';
+import { Meter } from '../../components/meter/Meter';
+import { ShootBadge } from '../../components/shoot-badge/ShootBadge';
+import { Viewfinder } from '../../components/viewfinder/Viewfinder';
+import { getGearStatus } from '../../features/gear/gearStatus';
+import type { Shoot } from '../../features/records/types';
+import { getShootProgress } from '../../features/shoots/shootProgress';
+import { listShootItems } from '../../features/shoots/shootState';
+import { formatCount } from '../../features/text/text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRecords } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+
+export const NextShootCard = ({ shoot, now }: { shoot: Shoot; now: Date }) => {
+  const navigation = useAppNavigation();
+  const { dates } = useServices();
+  const { value, total, unitLabel } = useRecords((records) =>
+    getShootProgress(shoot, listShootItems(records, shoot.id)),
+  );
+  const flaggedCount = useRecords(
+    (records) =>
+      listShootItems(records, shoot.id).filter((item) => getGearStatus(records, item.gearId) !== 'ok').length,
+  );
+  const when = `${dates.formatDay(shoot.start, now)} ${dates.formatTime(shoot.start)}`;
+  const progress = total === 0 ? 'No items yet' : `${value}/${total} ${unitLabel}`;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Next shoot: ${shoot.title}, ${when}, ${progress}`}
+      className="active:opacity-60"
+      onPress={() => navigation.navigate('ShootDetail', { shootId: shoot.id })}
+    >
+      <Viewfinder className="gap-2 p-5">
+        <View className="flex-row items-center gap-2">
+          <AppText variant="caption" tone="muted" className="flex-1 uppercase">
+            Next · {when}
+          </AppText>
+          <ShootBadge shoot={shoot} />
+        </View>
+        <View>
+          <AppText variant="title" numberOfLines={2}>
+            {shoot.title}
+          </AppText>
+          {shoot.clientName ? (
+            <AppText tone="muted" numberOfLines={1}>
+              {shoot.clientName}
+            </AppText>
+          ) : null}
+        </View>
+        <Meter value={value} total={total} label={progress} />
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <AppText variant="caption">{progress}</AppText>
+          {flaggedCount > 0 && (
+            <AppText variant="caption" tone="warning">
+              {formatCount(flaggedCount, 'item')} flagged
+            </AppText>
+          )}
+        </View>
+      </Viewfinder>
+    </Pressable>
+  );
+};

@@ -1,0 +1,94 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo } from 'react';
+import { Button } from '../../components/button/Button';
+import { ButtonRow } from '../../components/button-row/ButtonRow';
+import { EmptyView } from '../../components/empty-view/EmptyView';
+import { RecordList } from '../../components/screen/RecordList';
+import { TabScreen } from '../../components/screen/TabScreen';
+import { SectionTitle } from '../../components/section-title/SectionTitle';
+import type { Shoot } from '../../features/records/types';
+import { partitionShoots } from '../../features/shoots/shootSchedule';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRecords } from '../../hooks/useRecords';
+import { NextShootCard } from './NextShootCard';
+import { ShootRow } from './ShootRow';
+
+type Entry =
+  { type: 'title'; title: string; count: number } | { type: 'next' | 'upcoming' | 'past'; shoot: Shoot };
+
+function listEntries(shoots: readonly Shoot[], now: Date): Entry[] {
+  const { upcoming, past } = partitionShoots(shoots, now);
+  const [next, ...later] = upcoming;
+  const listSection = (title: string, type: 'upcoming' | 'past', section: Shoot[]): Entry[] =>
+    section.length === 0
+      ? []
+      : [{ type: 'title', title, count: section.length }, ...section.map((shoot) => ({ type, shoot }))];
+  return [
+    ...(next ? [{ type: 'next' as const, shoot: next }] : []),
+    ...listSection('Upcoming', 'upcoming', later),
+    ...listSection('Past', 'past', past),
+  ];
+}
+
+export const ShootsScreen = () => {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const refreshProps = usePullToRefresh();
+  const shoots = useRecords((records) => records.list('shoot'));
+  const entries = useMemo(() => listEntries(shoots, now), [shoots, now]);
+  const openImport = () => navigation.navigate('CalendarImport');
+  const newShootButton = (
+    <Button
+      label="New shoot"
+      icon={Plus}
+      variant="primary"
+      onPress={() => navigation.navigate('ShootEditor')}
+    />
+  );
+
+  return (
+    <TabScreen
+      title="Shoots"
+      emptyView={
+        shoots.length === 0 && (
+          <EmptyView
+            artwork="support"
+            title="No shoots yet"
+            message="Plan a shoot and get its packing list from your kits."
+          >
+            {newShootButton}
+            <Button label="Import from calendar" onPress={openImport} />
+          </EmptyView>
+        )
+      }
+      actions={
+        <ButtonRow>
+          <Button
+            label="Import"
+            accessibilityLabel="Import from calendar"
+            icon={Calendar}
+            onPress={openImport}
+          />
+          {newShootButton}
+        </ButtonRow>
+      }
+    >
+      <RecordList
+        {...refreshProps}
+        data={entries}
+        getItemType={(entry) => entry.type}
+        keyExtractor={(entry) => (entry.type === 'title' ? entry.title : entry.shoot.id)}
+        renderItem={({ item: entry }) => {
+          if (entry.type === 'title') return <SectionTitle title={entry.title} count={entry.count} />;
+          if (entry.type === 'next') return <NextShootCard shoot={entry.shoot} now={now} />;
+          return (
+            <ShootRow shoot={entry.shoot} isPast={entry.type === 'past'} currentYear={now.getFullYear()} />
+          );
+        }}
+      />
+    </TabScreen>
+  );
+};

@@ -1,0 +1,87 @@
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { Button } from '../../components/button/Button';
+import { FactRow } from '../../components/fact-row/FactRow';
+import { IconButton } from '../../components/icon-button/IconButton';
+import { ListRow } from '../../components/list-row/ListRow';
+import { Screen } from '../../components/screen/Screen';
+import { ScrollContent } from '../../components/screen/ScrollContent';
+import { SectionTitle } from '../../components/section-title/SectionTitle';
+import { SYNC_APPEARANCES } from '../../components/sync-indicator/SyncIndicator';
+import { Verdict } from '../../components/verdict/Verdict';
+import { useAccount, useAccountState } from '../../hooks/useAccount';
+import { useNow } from '../../hooks/useNow';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useServices } from '../../hooks/useServices';
+import { type SyncCondition, useSyncSummary } from '../../hooks/useSyncSummary';
+import { describeWrite } from './describeWrite';
+
+const EXPLANATIONS: Record<SyncCondition, string> = {
+  synced: 'Everything on this phone is in your account.',
+  waiting: 'Your work is saved on this phone and on its way.',
+  offline: 'Keep working. Everything is saved on this phone and syncs when you are back online.',
+  failing: 'Your work is saved on this phone. Kitcall keeps trying.',
+  signedOut: 'Your work is saved on this phone and syncs after you sign in.',
+  rejected: 'The server refused what is listed below. Everything else syncs as usual.',
+};
+
+export const SyncDetailsScreen = () => {
+  const { session, dates } = useServices();
+  const { store, token } = useAccount();
+  const now = useNow();
+  const { refreshing, onRefresh } = usePullToRefresh();
+  const { condition, label } = useSyncSummary();
+  const { queuedCount, lastSyncedAt, rejectedWrites } = useAccountState((state) => state);
+  const { icon, tone } = SYNC_APPEARANCES[condition];
+  const formatMoment = (time: Date) => `${dates.formatDay(time, now)}, ${dates.formatTime(time)}`;
+
+  return (
+    <Screen
+      title="Sync"
+      actions={
+        token === null ? (
+          <Button label="Sign in" variant="primary" onPress={() => session.requireSignIn()} />
+        ) : (
+          <Button label="Sync now" variant="primary" isBusy={refreshing} onPress={onRefresh} />
+        )
+      }
+    >
+      <ScrollContent className="gap-3">
+        <Verdict
+          icon={icon}
+          tone={tone === 'muted' ? 'foreground' : tone}
+          title={label}
+          message={EXPLANATIONS[condition]}
+        />
+        <View>
+          <FactRow
+            label="Last synced"
+            value={lastSyncedAt === null ? 'Not yet' : formatMoment(new Date(lastSyncedAt))}
+          />
+          <FactRow label="Changes waiting" value={String(queuedCount)} />
+        </View>
+        {rejectedWrites.length > 0 && (
+          <View>
+            <SectionTitle title="Not saved" count={rejectedWrites.length} />
+            {rejectedWrites.map((write) => (
+              <ListRow
+                key={write.id}
+                title={describeWrite(store.records, write)}
+                detail={`${formatMoment(new Date(write.updatedAt))} · Make this change again to keep it`}
+                action={
+                  <IconButton
+                    icon={X}
+                    label="Dismiss"
+                    tone="muted"
+                    className="-mr-3"
+                    onPress={() => store.dismissRejectedWrite(write.id)}
+                  />
+                }
+              />
+            ))}
+          </View>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+};

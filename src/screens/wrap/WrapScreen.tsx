@@ -1,0 +1,119 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState } from 'react';
+import { Button } from '../../components/button/Button';
+import { Checklist } from '../../components/checklist/Checklist';
+import { EmptyView } from '../../components/empty-view/EmptyView';
+import { FlagSheet } from '../../components/flag-sheet/FlagSheet';
+import { IconButton } from '../../components/icon-button/IconButton';
+import { ProgressHeader } from '../../components/progress-header/ProgressHeader';
+import { Screen } from '../../components/screen/Screen';
+import { type ShootScreenProps, withShoot } from '../../components/screen/withShoot';
+import type { RecordReader, ShootItem } from '../../features/records/types';
+import { listShootItems } from '../../features/shoots/shootState';
+import { finishWrap, flagAtWrap } from '../../features/wrap/wrapChanges';
+import { getWrapFlag, getWrapProgress, listWrappedItems } from '../../features/wrap/wrapProgress';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCommit } from '../../hooks/useCommit';
+import { useFastPolling } from '../../hooks/useFastPolling';
+import { useRecords } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { openShootScreen } from '../../navigation/openShootScreen';
+import { OpenFlagSheetContext, WrapRow } from './WrapRow';
+
+const useWrapProgress = (shootId: string) =>
+  useRecords((records) => getWrapProgress(listShootItems(records, shootId)));
+
+const WrapProgress = ({ shoot }: ShootScreenProps) => {
+  const { resolvedCount, totalCount, flaggedCount } = useWrapProgress(shoot.id);
+  return (
+    <ProgressHeader
+      value={resolvedCount}
+      total={totalCount}
+      unitLabel="accounted for"
+      caption="accounted for"
+      status={flaggedCount > 0 ? `${flaggedCount} flagged` : undefined}
+    />
+  );
+};
+
+const FinishButton = ({ shoot }: ShootScreenProps) => {
+  const navigation = useAppNavigation();
+  const commit = useCommit();
+  const { pendingCount } = useWrapProgress(shoot.id);
+
+  function finish() {
+    if (commit((records) => finishWrap(records, shoot.id)))
+      openShootScreen(navigation, 'WrapResult', shoot.id);
+  }
+
+  const isBlocked = pendingCount > 0 && shoot.state !== 'done';
+  return (
+    <Button
+      label={isBlocked ? `Finish · ${pendingCount} left` : 'Finish'}
+      variant="primary"
+      disabled={isBlocked}
+      onPress={finish}
+    />
+  );
+};
+
+const WrapFlagSheet = ({ item, onClose }: { item: ShootItem; onClose(): void }) => {
+  const commit = useCommit();
+  const { getTime } = useServices();
+  const flag = getWrapFlag(item);
+  return (
+    <FlagSheet
+      itemName={item.nameSnapshot}
+      totalCount={item.packedCount}
+      initialDraft={flag && { ...flag, note: item.wrapNote }}
+      onSave={(draft) =>
+        commit((records) => flagAtWrap(records, item.id, { ...draft, at: new Date(getTime()).toISOString() }))
+      }
+      onClose={onClose}
+    />
+  );
+};
+
+const Wrap = ({ shoot }: ShootScreenProps) => {
+  const navigation = useAppNavigation();
+  const [flaggingItem, setFlaggingItem] = useState<ShootItem>();
+  const listItems = (records: RecordReader) => listWrappedItems(listShootItems(records, shoot.id));
+  const isEmpty = useRecords((records) => listItems(records).length === 0);
+  useFastPolling();
+
+  return (
+    <Screen
+      title="Wrap"
+      headerAction={
+        <IconButton
+          icon={KeyRound}
+          label="Address and lockbox code"
+          onPress={() => openShootScreen(navigation, 'OnSite', shoot.id)}
+        />
+      }
+      actions={<FinishButton shoot={shoot} />}
+    >
+      {isEmpty ? (
+        <EmptyView
+          artwork="other"
+          title="Nothing was packed"
+          message="If you brought gear, check it on the pack list first."
+        >
+          <Button label="Open pack list" onPress={() => navigation.navigate('Pack', { shootId: shoot.id })} />
+        </EmptyView>
+      ) : (
+        <OpenFlagSheetContext value={setFlaggingItem}>
+          <WrapProgress shoot={shoot} />
+          <Checklist
+            listItems={listItems}
+            isComplete={(item) => item.wrapResult !== 'pending'}
+            Row={WrapRow}
+          />
+        </OpenFlagSheetContext>
+      )}
+      {flaggingItem && <WrapFlagSheet item={flaggingItem} onClose={() => setFlaggingItem(undefined)} />}
+    </Screen>
+  );
+};
+
+export const WrapScreen = withShoot(Wrap);

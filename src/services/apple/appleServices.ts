@@ -1,0 +1,3 @@
+export type AppleServices = Record<never, never>;
+
+export const createDeviceAppleServices = (): AppleServices => ({});

@@ -1,0 +1,3 @@
+export type CalendarServices = Record<never, never>;
+
+export const createDeviceCalendarServices = (): CalendarServices => ({});

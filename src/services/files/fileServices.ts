@@ -1,0 +1,3 @@
+export type FileServices = Record<never, never>;
+
+export const createDeviceFileServices = (): FileServices => ({});

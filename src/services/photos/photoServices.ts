@@ -1,0 +1,3 @@
+export type PhotoServices = Record<never, never>;
+
+export const createDevicePhotoServices = (): PhotoServices => ({});

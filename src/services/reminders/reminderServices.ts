@@ -1,0 +1,3 @@
+export type ReminderServices = Record<never, never>;
+
+export const createDeviceReminderServices = (): ReminderServices => ({});

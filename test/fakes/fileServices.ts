@@ -1,0 +1,3 @@
+import type { FileServices } from '../../src/services/files/fileServices';
+
+export const createFakeFileServices = () => ({}) satisfies FileServices;

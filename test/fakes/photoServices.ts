@@ -1,0 +1,3 @@
+import type { PhotoServices } from '../../src/services/photos/photoServices';
+
+export const createFakePhotoServices = () => ({}) satisfies PhotoServices;

@@ -1,0 +1,3 @@
+import type { ReminderServices } from '../../src/services/reminders/reminderServices';
+
+export const createFakeReminderServices = () => ({}) satisfies ReminderServices;
