@@ -23,3 +23,6 @@ export const pickVerification = ({
   verifyResult,
   overrideReason,
 });
+
+export const isCountInRange = (count: number, maxCount: number): boolean =>
+  Number.isInteger(count) && count >= 1 && count <= maxCount;

@@ -1,18 +1,21 @@
 import { LIMITS } from '../../services/api/generated/constants';
-import { updateRecord } from '../records/changes';
+import { pickChangedFields, updateRecord, updateRecordIfChanged } from '../records/changes';
 import { RuleError } from '../records/RuleError';
 import type { RecordChange, RecordReader, ShootItem } from '../records/types';
 import { hasReachedState, listShootItems, requireOpenItem, requireOpenShoot } from '../shoots/shootState';
-import { resetWrapResult } from '../wrap/wrapChanges';
-import { pickVerification, UNPACKED_FIELDS, type Verification } from './itemFields';
+import { adjustWrapResult, resetWrapResult } from '../wrap/wrapChanges';
+import { isCountInRange, pickVerification, UNPACKED_FIELDS, type Verification } from './itemFields';
 
 export const isVerified = (verification: Verification): boolean =>
   verification.verifiedPhotoPath !== null || verification.verifyResult !== 'none';
 
 export const needsVerification = (item: ShootItem): boolean => item.highValue && !isVerified(item);
 
+/** Some of the item's units are packed, but not all. */
+export const isPartlyPacked = (item: ShootItem): boolean => item.packedCount > 0 && !item.packed;
+
 type PackOptions = {
-  /** Defaults to the item's full quantity. */
+  /** From 1 to the item's quantity, which is the default. */
   count?: number;
   /** Required for a high-value item that is not verified yet. */
   verification?: Verification;
@@ -25,6 +28,7 @@ export function packItem(
 ): RecordChange[] {
   const { item, shoot } = requireOpenItem(records, shootItemId);
   const { count = item.quantity, verification = item } = options;
+  if (!isCountInRange(count, item.quantity)) throw new RuleError(`Pack from 1 to ${item.quantity} of these.`);
   if (item.highValue && !isVerified(verification))
     throw new RuleError('Verify this item before you pack it.');
   const reasonLength = verification.overrideReason?.trim().length ?? 0;
@@ -37,6 +41,7 @@ export function packItem(
       packedCount: count,
       ...pickVerification(verification),
     }),
+    ...adjustWrapResult(records, item, count),
     ...(shoot.state === 'planned' ? [updateRecord('shoot', shoot.id, { state: 'packing' })] : []),
   ];
 }
@@ -53,11 +58,17 @@ export function unpackItem(records: RecordReader, shootItemId: string): RecordCh
 export const listBlockingItems = (items: readonly ShootItem[]): ShootItem[] =>
   items.filter((item) => item.required && !item.packed);
 
-/** Moves the shoot on site, and records the required items that stay behind. */
+/**
+ * Moves the shoot on site, and records the required items that stay behind. If the shoot is on site
+ * already, it only adds the items that are not recorded yet.
+ */
 export function leaveForShoot(records: RecordReader, shootId: string): RecordChange[] {
-  if (hasReachedState(requireOpenShoot(records, shootId), 'on_site')) return [];
-  const leftWithMissing = listBlockingItems(listShootItems(records, shootId)).map((item) => item.id);
-  return [updateRecord('shoot', shootId, { state: 'on_site', leftWithMissing })];
+  const shoot = requireOpenShoot(records, shootId);
+  const blockingIds = listBlockingItems(listShootItems(records, shootId)).map((item) => item.id);
+  if (!hasReachedState(shoot, 'on_site'))
+    return [updateRecord('shoot', shootId, { state: 'on_site', leftWithMissing: blockingIds })];
+  const leftWithMissing = [...new Set([...shoot.leftWithMissing, ...blockingIds])];
+  return updateRecordIfChanged('shoot', shootId, pickChangedFields(shoot, { leftWithMissing }));
 }
 
 export const getPackProgress = (items: readonly ShootItem[]) => ({

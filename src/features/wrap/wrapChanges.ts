@@ -1,11 +1,11 @@
-import { UNWRAPPED_FIELDS } from '../packing/itemFields';
+import { isCountInRange, UNWRAPPED_FIELDS } from '../packing/itemFields';
 import { createRecord, deleteRecord, updateRecord } from '../records/changes';
 import { getWrapFlagId } from '../records/naturalIds';
 import { requireRecord } from '../records/requireRecord';
 import { RuleError } from '../records/RuleError';
-import type { FlagEvent, RecordChange, RecordReader } from '../records/types';
+import type { FlagEvent, RecordChange, RecordReader, ShootItem } from '../records/types';
 import { listShootItems, requireOpenItem, requireOpenShoot } from '../shoots/shootState';
-import { getWrapProgress } from './wrapProgress';
+import { getWrapProgress, isFlaggedAtWrap, listBulkReturnableItems } from './wrapProgress';
 
 export function startWrap(records: RecordReader, shootId: string): RecordChange[] {
   const shoot = requireOpenShoot(records, shootId);
@@ -31,27 +31,58 @@ export const markReturned = (records: RecordReader, shootItemId: string) =>
 export const resetWrapResult = (records: RecordReader, shootItemId: string) =>
   setUnflaggedResult(records, shootItemId, 'pending');
 
-/** `count` defaults to every packed unit. */
-export type WrapFlag = Pick<FlagEvent, 'kind' | 'note' | 'at'> & { count?: number };
+/** Marks the pending items as returned, except high-value ones. */
+export function markRestReturned(records: RecordReader, shootId: string): RecordChange[] {
+  requireOpenShoot(records, shootId);
+  return listBulkReturnableItems(listShootItems(records, shootId)).flatMap((item) =>
+    markReturned(records, item.id),
+  );
+}
 
-export function flagAtWrap(records: RecordReader, shootItemId: string, flag: WrapFlag): RecordChange[] {
+type FlagDetails = Pick<FlagEvent, 'kind' | 'note' | 'at' | 'count' | 'totalCount' | 'cleared'>;
+
+/** Always sends the whole flag, because another device may have deleted it. */
+function setFlaggedResult(records: RecordReader, shootItemId: string, details: FlagDetails): RecordChange[] {
   const { item, shoot } = requireOpenItem(records, shootItemId);
-  if (item.packedCount === 0) throw new RuleError('This item was not packed for this shoot.');
-  const { kind, note, at, count = item.packedCount } = flag;
+  const { kind, note, count } = details;
   return [
     updateRecord('shootItem', item.id, { wrapResult: kind, wrapNote: note, flaggedCount: count }),
     createRecord('flagEvent', getWrapFlagId(item.id), {
       gearId: item.gearId,
       shootId: shoot.id,
       shootTitleSnapshot: shoot.title,
-      kind,
-      note,
-      count,
-      totalCount: item.packedCount,
-      at,
-      cleared: false,
+      ...details,
     }),
   ];
+}
+
+/** `count` defaults to every packed unit. */
+export type WrapFlag = Pick<FlagEvent, 'kind' | 'note' | 'at'> & { count?: number };
+
+export function flagAtWrap(records: RecordReader, shootItemId: string, flag: WrapFlag): RecordChange[] {
+  const totalCount = requireOpenItem(records, shootItemId).item.packedCount;
+  if (totalCount === 0) throw new RuleError('This item was not packed for this shoot.');
+  const { kind, note, at, count = totalCount } = flag;
+  if (!isCountInRange(count, totalCount)) throw new RuleError(`Flag from 1 to ${totalCount} of these.`);
+  return setFlaggedResult(records, shootItemId, { kind, note, at, count, totalCount, cleared: false });
+}
+
+/**
+ * Keeps the wrap result valid for a new `packedCount`. More units make a returned item pending again,
+ * and a flag keeps its note and gets the new total.
+ */
+export function adjustWrapResult(
+  records: RecordReader,
+  item: ShootItem,
+  packedCount: number,
+): RecordChange[] {
+  if (item.wrapResult === 'returned' && packedCount > item.packedCount)
+    return resetWrapResult(records, item.id);
+  const flag = records.get('flagEvent', getWrapFlagId(item.id));
+  if (!flag || !isFlaggedAtWrap(item) || packedCount === item.packedCount) return [];
+  const { kind, note, at, cleared } = flag;
+  const count = Math.min(flag.count, packedCount);
+  return setFlaggedResult(records, item.id, { kind, note, at, cleared, count, totalCount: packedCount });
 }
 
 export function finishWrap(records: RecordReader, shootId: string): RecordChange[] {
