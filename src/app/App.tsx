@@ -11,6 +11,7 @@ import { createDateFormatter } from '../features/dates/createDateFormatter';
 import { type AppRuntime, AppRuntimeContext, useServices } from '../hooks/useServices';
 import type { AppServices } from '../services/AppServices';
 import { createPreferences } from '../services/preferences/createPreferences';
+import { ReminderScheduler } from '../services/reminders/ReminderScheduler';
 import { SessionManager } from '../services/session/SessionManager';
 import { FONT_ASSETS } from '../theme/fonts';
 import { AccountNavigator } from './AccountNavigator';
@@ -18,12 +19,18 @@ import { AuthNavigator } from './AuthNavigator';
 import { RecoveryBoundary } from './RecoveryBoundary';
 import { ThemeProvider } from './ThemeProvider';
 
-export const createRuntime = (services: AppServices): AppRuntime => ({
-  ...services,
-  session: new SessionManager(services),
-  preferences: createPreferences(services.storage),
-  dates: createDateFormatter(services.locale.languageTag, services.locale.uses24HourClock),
-});
+function createRuntime(services: AppServices): AppRuntime {
+  const session = new SessionManager(services);
+  const reminders = new ReminderScheduler(services.notifications);
+  session.onAccountErased(() => void reminders.removeAll());
+  return {
+    ...services,
+    session,
+    reminders,
+    preferences: createPreferences(services.storage),
+    dates: createDateFormatter(services.locale.languageTag, services.locale.uses24HourClock),
+  };
+}
 
 const RootNavigator = () => {
   const account = useStore(useServices().session.state, (state) => state.account);

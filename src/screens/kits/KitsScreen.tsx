@@ -1,7 +1,9 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { Button } from '../../components/button/Button';
 import { EmptyView } from '../../components/empty-view/EmptyView';
+import { Notice } from '../../components/notice/Notice';
 import { RecordList } from '../../components/screen/RecordList';
 import { TabScreen } from '../../components/screen/TabScreen';
 import { SectionTitle } from '../../components/section-title/SectionTitle';
@@ -15,6 +17,7 @@ export const KitsScreen = () => {
   const navigation = useAppNavigation();
   const refreshProps = usePullToRefresh();
   const kits = useRecords((records) => records.list('kit'));
+  const hasShoots = useRecords((records) => records.list('shoot').length > 0);
   const sortedKits = useMemo(() => sortKits(kits), [kits]);
   const openEditor = () => navigation.navigate('KitEditor');
 
@@ -43,7 +46,23 @@ export const KitsScreen = () => {
         {...refreshProps}
         data={sortedKits}
         keyExtractor={(kit) => kit.id}
-        ListHeaderComponent={<SectionTitle title="Your kits" count={kits.length} />}
+        ListHeaderComponent={
+          <>
+            {!hasShoots && (
+              <Notice
+                icon={Clapperboard}
+                tone="foreground"
+                message="Your kit is ready for its first shoot."
+                action={{
+                  label: 'Plan it',
+                  accessibilityLabel: 'Plan your first shoot',
+                  onPress: () => navigation.navigate('ShootEditor', { kitId: sortedKits[0]?.id }),
+                }}
+              />
+            )}
+            <SectionTitle title="Your kits" count={kits.length} />
+          </>
+        }
         renderItem={({ item }) => <KitRow kit={item} />}
       />
     </TabScreen>

@@ -3,10 +3,13 @@ import { ItemOutcomeSection } from '../../components/item-outcome-row/ItemOutcom
 import { SectionTitle } from '../../components/section-title/SectionTitle';
 import { VerificationPhoto } from '../../components/verification-photo/VerificationPhoto';
 import type { Shoot, ShootItem } from '../../features/records/types';
+import { listShootItems } from '../../features/shoots/shootState';
 import { listWrappedItems } from '../../features/wrap/wrapProgress';
+import { useRecords } from '../../hooks/useRecords';
 
 /** The record of a done shoot: what went, what came back, what was skipped, and the photos. */
-export const ShootReport = ({ shoot, items }: { shoot: Shoot; items: readonly ShootItem[] }) => {
+export const ShootReport = ({ shoot }: { shoot: Shoot }) => {
+  const items = useRecords((records) => listShootItems(records, shoot.id));
   const isSkipped = (item: ShootItem) => shoot.leftWithMissing.includes(item.id);
   const photographedItems = items.filter((item) => item.verifiedPhotoPath);
   return (

@@ -7,6 +7,8 @@ import { ScrollContent } from '../../components/screen/ScrollContent';
 import { SectionTitle } from '../../components/section-title/SectionTitle';
 import { FormTextField } from '../../components/text-field/FormTextField';
 import { showErrorToast } from '../../components/toast/toast';
+import type { RecordReader } from '../../features/records/types';
+import { createShootDraftFromKit, getShootCopyDraft } from '../../features/shoots/newShootDrafts';
 import { createShoot, updateShoot } from '../../features/shoots/shootChanges';
 import { createEmptyShootDraft, getShootDraft, type ShootDraft } from '../../features/shoots/shootDraft';
 import { useCommit } from '../../hooks/useCommit';
@@ -14,18 +16,24 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEditor } from '../../hooks/useEditor';
 import { useServices } from '../../hooks/useServices';
 import { openShootScreen } from '../../navigation/openShootScreen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RouteParams, ScreenProps } from '../../navigation/routes';
 import { shootSchema } from '../../validation/shootSchema';
 import { LockboxField } from './LockboxField';
 import { ShootGearFields } from './ShootGearFields';
 import { TimeFields } from './TimeFields';
 
+function getInitialDraft(records: RecordReader, params: RouteParams['ShootEditor'], now: Date): ShootDraft {
+  if (params?.shootId) return getShootDraft(records, params.shootId);
+  if (params?.copyOfShootId) return getShootCopyDraft(records, params.copyOfShootId, now);
+  if (params?.kitId) return createShootDraftFromKit(records, params.kitId, now);
+  return createEmptyShootDraft(now);
+}
+
 export const ShootEditorScreen = ({ navigation, route }: ScreenProps<'ShootEditor'>) => {
-  const { shootId } = route.params ?? {};
   const { getTime } = useServices();
   const commit = useCommit();
-  const { id, isNew, initialDraft } = useEditor(shootId, (records) =>
-    shootId ? getShootDraft(records, shootId) : createEmptyShootDraft(new Date(getTime())),
+  const { id, isNew, initialDraft } = useEditor(route.params?.shootId, (records) =>
+    getInitialDraft(records, route.params, new Date(getTime())),
   );
   const { control, handleSubmit, formState } = useForm<ShootDraft>({
     resolver: zodResolver(shootSchema),

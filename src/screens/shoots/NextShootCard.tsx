@@ -3,12 +3,12 @@ import { AppText } from '../../components/app-text/AppText';
 import { Meter } from '../../components/meter/Meter';
 import { ShootBadge } from '../../components/shoot-badge/ShootBadge';
 import { Viewfinder } from '../../components/viewfinder/Viewfinder';
-import { getGearStatus } from '../../features/gear/gearStatus';
 import type { Shoot } from '../../features/records/types';
 import { getShootProgress } from '../../features/shoots/shootProgress';
 import { listShootItems } from '../../features/shoots/shootState';
-import { formatCount } from '../../features/text/text';
+import { formatCount, joinDetails } from '../../features/text/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useReadiness } from '../../hooks/useReadiness';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 
@@ -18,9 +18,10 @@ export const NextShootCard = ({ shoot, now }: { shoot: Shoot; now: Date }) => {
   const { value, total, unitLabel } = useRecords((records) =>
     getShootProgress(shoot, listShootItems(records, shoot.id)),
   );
-  const flaggedCount = useRecords(
-    (records) =>
-      listShootItems(records, shoot.id).filter((item) => getGearStatus(records, item.gearId) !== 'ok').length,
+  const { flaggedItemIds, doubleBookedItemIds } = useReadiness(shoot);
+  const warning = joinDetails(
+    flaggedItemIds.length > 0 && `${formatCount(flaggedItemIds.length, 'item')} flagged`,
+    doubleBookedItemIds.length > 0 && `${doubleBookedItemIds.length} double-booked`,
   );
   const when = `${dates.formatDay(shoot.start, now)} ${dates.formatTime(shoot.start)}`;
   const progress = total === 0 ? 'No items yet' : `${value}/${total} ${unitLabel}`;
@@ -28,7 +29,7 @@ export const NextShootCard = ({ shoot, now }: { shoot: Shoot; now: Date }) => {
   return (
     <Pressable
       role="button"
-      aria-label={`Next shoot: ${shoot.title}, ${when}, ${progress}`}
+      aria-label={joinDetails(`Next shoot: ${shoot.title}`, when, progress, warning)}
       className="active:opacity-60"
       onPress={() => navigation.navigate('ShootDetail', { shootId: shoot.id })}
     >
@@ -52,11 +53,9 @@ export const NextShootCard = ({ shoot, now }: { shoot: Shoot; now: Date }) => {
         <Meter value={value} total={total} label={progress} />
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <AppText variant="caption">{progress}</AppText>
-          {flaggedCount > 0 && (
-            <AppText variant="caption" tone="warning">
-              {formatCount(flaggedCount, 'item')} flagged
-            </AppText>
-          )}
+          <AppText variant="caption" tone="warning">
+            {warning}
+          </AppText>
         </View>
       </Viewfinder>
     </Pressable>

@@ -1,3 +1,4 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
@@ -38,6 +39,7 @@ export const ShootsScreen = () => {
   const now = useNow();
   const refreshProps = usePullToRefresh();
   const shoots = useRecords((records) => records.list('shoot'));
+  const hasKits = useRecords((records) => records.list('kit').length > 0);
   const entries = useMemo(() => listEntries(shoots, now), [shoots, now]);
   const openImport = () => navigation.navigate('CalendarImport');
   const newShootButton = (
@@ -61,6 +63,14 @@ export const ShootsScreen = () => {
           >
             {newShootButton}
             <Button label="Import from calendar" onPress={openImport} />
+            {!hasKits && (
+              <Button
+                label="Build your first kit"
+                variant="link"
+                icon={Briefcase}
+                onPress={() => navigation.navigate('Tabs', { screen: 'Kits' })}
+              />
+            )}
           </EmptyView>
         )
       }

@@ -9,6 +9,7 @@ const preferencesSchema = z.looseObject({
   appearance: z.enum(['dark', 'daylight', 'system']).catch('dark'),
   isScreenEffectOn: z.boolean().catch(true),
   areRemindersOn: z.boolean().catch(true),
+  hasAskedForReminders: z.boolean().catch(false),
 });
 
 export type Preferences = z.output<typeof preferencesSchema>;
@@ -19,6 +20,12 @@ export function createPreferences(storageProvider: StorageProvider) {
   const preferences = createStore<Preferences>(() =>
     preferencesSchema.parse({ ...readJson<object>(storage, PREFERENCES_KEY) }),
   );
-  preferences.subscribe((state) => writeJson(storage, PREFERENCES_KEY, state));
+  preferences.subscribe((state) => {
+    try {
+      writeJson(storage, PREFERENCES_KEY, state);
+    } catch {
+      // On a full disk the setting still applies until the app closes.
+    }
+  });
   return preferences;
 }

@@ -1,0 +1,24 @@
+import { addDays, addMilliseconds, differenceInCalendarDays, differenceInMilliseconds, max } from 'date-fns';
+import { requireRecord } from '../records/requireRecord';
+import type { RecordReader } from '../records/types';
+import { createEmptyShootDraft, getShootDraft, mergeKitLines, type ShootDraft } from './shootDraft';
+
+export const createShootDraftFromKit = (records: RecordReader, kitId: string, now: Date): ShootDraft => ({
+  ...createEmptyShootDraft(now),
+  clientName: requireRecord(records, 'kit', kitId).clientName,
+  kitIds: [kitId],
+  lines: mergeKitLines(records, [kitId]),
+});
+
+/** A copy at the same time of day, on the day after the original or tomorrow, whichever is later. */
+export function getShootCopyDraft(records: RecordReader, shootId: string, now: Date): ShootDraft {
+  const draft = getShootDraft(records, shootId);
+  const start = addDays(draft.start, differenceInCalendarDays(max([draft.start, now]), draft.start) + 1);
+  return {
+    ...draft,
+    start: start.toISOString(),
+    end: addMilliseconds(start, differenceInMilliseconds(draft.end, draft.start)).toISOString(),
+    kitIds: draft.kitIds.filter((kitId) => records.get('kit', kitId)),
+    lines: draft.lines.filter((line) => records.get('gearItem', line.gearId)),
+  };
+}
