@@ -35,3 +35,12 @@ export const buildUpdate = ({ entity, id }, fields) => ({ entity, id, operation:
 export const buildDelete = ({ entity, id }) => ({ entity, id, operation: 'delete' });
 
 export const findRecord = (page, { id }) => page.records.find((record) => record.id === id);
+
+export const listStatuses = (results) => results.map((result) => result.status);
+
+/** Pushes each write in a request of its own, so that the next one meets what the database stored. */
+export async function pushSeparately({ push }, ...writes) {
+  const results = [];
+  for (const write of writes) results.push(...(await push(write)));
+  return results;
+}
