@@ -1,4 +1,11 @@
-import type { CalendarDependencies } from '../src/calendar/calendarDependencies.js';
+import {
+  type CalendarDependencies,
+  createCalendarDependencies,
+} from '../src/calendar/calendarDependencies.js';
 import type { DevContext } from './createDevDependencies.js';
+import { fakeCalendarSource } from './fakeCalendarSource.js';
 
-export const createDevCalendarDependencies = (_context: DevContext): CalendarDependencies => ({});
+/** Google if its credentials are set, and otherwise the fake. */
+export const createDevCalendarDependencies = ({ core, environment }: DevContext): CalendarDependencies => ({
+  calendarSource: createCalendarDependencies(core, environment).calendarSource ?? fakeCalendarSource,
+});
