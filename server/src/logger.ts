@@ -1,5 +1,9 @@
 import { type DestinationStream, type Logger, pino } from 'pino';
 
+/** A stack starts with the message, whose own lines can look like frames. */
+const listStackFrames = ({ stack = '', message }: Error): string[] =>
+  stack.replace(message, '').match(/(?<=^ {4})at .*/gm) ?? [];
+
 /**
  * Error messages can hold query parameters, row values and provider tokens, so only the error's
  * class, code and stack frames are logged.
@@ -9,7 +13,7 @@ function serializeError(error: unknown): object {
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
-    stack: error.stack?.slice(error.stack.indexOf(error.message) + error.message.length).trim(),
+    stack: listStackFrames(error),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }

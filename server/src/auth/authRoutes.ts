@@ -1,20 +1,26 @@
 import { z } from 'zod';
-import type { Queryable } from '../database/database.js';
 import { defineRoute } from '../http/route.js';
-import { LIMITS } from '../limits.js';
-import { createPasswordUser, verifyCredentials } from './passwordAuth.js';
-import { createSession, deleteSession } from './sessions.js';
-import { getUser, userSchema } from './users.js';
+import { appleCredentialSchema, signInWithApple } from './appleAuth.js';
+import { credentialsSchema, emailSchema, newPasswordSchema } from './authSchemas.js';
+import { createPasswordUser, signInWithPassword } from './passwordAuth.js';
+import { passwordRoutes } from './passwordRoutes.js';
+import { limitSecretAttempts } from './rateLimiters.js';
+import { deleteSession } from './sessions.js';
+import { authResponseSchema, signIn } from './users.js';
 
-const emailSchema = z.string().trim().toLowerCase().max(LIMITS.emailLength, { abort: true }).check(z.email());
-const passwordSchema = z.string().max(LIMITS.passwordLength);
-const authResponseSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: 'AuthResponse' });
-
-async function signIn(database: Queryable, userId: string) {
-  const token = await createSession(database, userId);
-  const { user } = await getUser(database, userId);
-  return { token, user };
-}
+const optionsRoute = defineRoute(
+  {
+    method: 'get',
+    path: '/auth/options',
+    summary: 'List the optional sign-in features that this server is configured for',
+    isPublic: true,
+    response: z.object({ appleSignIn: z.boolean(), passwordReset: z.boolean() }).meta({ id: 'AuthOptions' }),
+  },
+  async (_input, { appleClient, mailer }) => ({
+    appleSignIn: appleClient !== null,
+    passwordReset: mailer !== null,
+  }),
+);
 
 const signUpRoute = defineRoute(
   {
@@ -22,11 +28,14 @@ const signUpRoute = defineRoute(
     path: '/auth/signup',
     summary: 'Create an account and a session',
     isPublic: true,
-    body: z.object({ email: emailSchema, password: passwordSchema.min(LIMITS.passwordMinLength) }),
+    body: z.object({ email: emailSchema, password: newPasswordSchema }),
     response: authResponseSchema,
-    errors: { 409: 'email_taken' },
+    errors: { 409: 'email_taken', 429: 'rate_limited' },
   },
-  async ({ body }, { database }) => signIn(database, await createPasswordUser(database, body)),
+  async ({ body, request }, { database, rateLimiters }) => {
+    await rateLimiters.signUps.countAttempt(request);
+    return signIn(database, await createPasswordUser(database, body));
+  },
 );
 
 const logInRoute = defineRoute(
@@ -35,11 +44,33 @@ const logInRoute = defineRoute(
     path: '/auth/login',
     summary: 'Create a session from an email and a password',
     isPublic: true,
-    body: z.object({ email: emailSchema, password: passwordSchema.min(1) }),
+    body: credentialsSchema,
     response: authResponseSchema,
-    errors: { 401: 'wrong_password' },
+    errors: { 401: 'wrong_password', 429: 'rate_limited' },
   },
-  async ({ body }, { database }) => signIn(database, await verifyCredentials(database, body)),
+  ({ body, request }, { database, rateLimiters }) =>
+    limitSecretAttempts(rateLimiters, request, body.email, () => signInWithPassword(database, body)),
+);
+
+const appleRoute = defineRoute(
+  {
+    method: 'post',
+    path: '/auth/apple',
+    summary: 'Create a session from an Apple credential, and an account if the Apple user has none',
+    isPublic: true,
+    body: appleCredentialSchema,
+    response: authResponseSchema,
+    errors: {
+      401: 'invalid_apple_credential',
+      404: 'not_configured',
+      429: 'rate_limited',
+      503: 'apple_unavailable',
+    },
+  },
+  async ({ body, request }, dependencies) => {
+    await dependencies.rateLimiters.signIns.countAttempt(request);
+    return signInWithApple(dependencies, body);
+  },
 );
 
 const logOutRoute = defineRoute(
@@ -47,4 +78,4 @@ const logOutRoute = defineRoute(
   ({ session }, { database }) => deleteSession(database, session.tokenHash),
 );
 
-export const authRoutes = [signUpRoute, logInRoute, logOutRoute];
+export const authRoutes = [optionsRoute, signUpRoute, logInRoute, appleRoute, logOutRoute, ...passwordRoutes];

@@ -1,9 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
 import { createToken, hashToken } from '../crypto/tokens.js';
 import type { Queryable } from '../database/database.js';
 import { ApiError } from '../http/ApiError.js';
-import { sessions } from './tables.js';
+import { deletedAccountTokens, sessions } from './tables.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -14,6 +14,30 @@ const getExpiryTime = () => new Date(Date.now() + SESSION_LIFETIME_MS);
 
 export const createUnauthorizedError = () =>
   new ApiError(401, 'unauthorized', 'The bearer token is missing, unknown or expired');
+
+/** The app erases its copy of the account on this error. */
+export const createAccountDeletedError = () =>
+  new ApiError(401, 'account_deleted', 'The account of the bearer token was deleted');
+
+const prepareSessionQuery = (database: Queryable) =>
+  database
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session');
+
+// Every authenticated request runs this query, so it is built and planned once for each database.
+const sessionQueries = new WeakMap<Queryable, ReturnType<typeof prepareSessionQuery>>();
+
+async function findSession(database: Queryable, tokenHash: string): Promise<Session | undefined> {
+  const query = sessionQueries.get(database) ?? prepareSessionQuery(database);
+  sessionQueries.set(database, query);
+  const [session] = await query.execute({ tokenHash });
+  return session;
+}
+
+const isDeletedAccountToken = async (database: Queryable, tokenHash: string) =>
+  (await database.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, tokenHash))) > 0;
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(database: Queryable, ownerId: string): Promise<string> {
@@ -33,13 +57,14 @@ export async function authenticateRequest(database: Queryable, request: Request)
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   if (!token) throw createUnauthorizedError();
 
-  const hasTokenHash = eq(sessions.tokenHash, hashToken(token));
-  const [session] = await database.select().from(sessions).where(hasTokenHash);
+  const tokenHash = hashToken(token);
+  const session = await findSession(database, tokenHash);
+  if (!session && (await isDeletedAccountToken(database, tokenHash))) throw createAccountDeletedError();
   if (!session || session.expiresAt.getTime() <= Date.now()) throw createUnauthorizedError();
 
   const expiresAt = getExpiryTime();
   if (expiresAt.getTime() - session.expiresAt.getTime() > DAY_MS) {
-    await database.update(sessions).set({ expiresAt }).where(hasTokenHash);
+    await database.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
   }
   return session;
 }

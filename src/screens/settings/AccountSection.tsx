@@ -16,7 +16,7 @@ export const AccountSection = () => {
   return (
     <View>
       <SectionTitle title="Account" />
-      <FactRow label="Email" value={email} />
+      <FactRow label="Email" value={email ?? 'Hidden by Apple'} />
       <FactRow label="Clean runs" value={String(cleanRunCount)} />
       <LinkRow title="Sync" detail={label} onPress={() => navigation.navigate('SyncDetails')} />
       <ListRow

@@ -1,0 +1,38 @@
+import { eq } from 'drizzle-orm';
+import { revokeAppleGrant } from '../auth/appleAuth.js';
+import { deletedAccountTokens, sessions, users } from '../auth/tables.js';
+import { lockUser } from '../auth/users.js';
+import { unlinkCalendar } from '../calendar/unlinkCalendar.js';
+import type { Queryable } from '../database/database.js';
+import type { Dependencies } from '../dependencies.js';
+import { deleteAccountPhotoFiles } from '../photos/deleteAccountPhotoFiles.js';
+
+/** Returns the deleted row, or `undefined` if a concurrent request deleted it. Every other row cascades. */
+const deleteUserRows = (database: Queryable, ownerId: string) =>
+  database.transaction(async (transaction) => {
+    const user = await lockUser(transaction, ownerId);
+    await transaction
+      .insert(deletedAccountTokens)
+      .select(
+        transaction
+          .select({ tokenHash: sessions.tokenHash })
+          .from(sessions)
+          .where(eq(sessions.ownerId, ownerId)),
+      );
+    await transaction.delete(users).where(eq(users.id, ownerId));
+    return user;
+  });
+
+/** A failure of Google, Apple or the photo store is logged and does not stop the deletion. */
+export async function deleteAccount(dependencies: Dependencies, ownerId: string): Promise<void> {
+  const createErrorLogger = (message: string) => (error: unknown) =>
+    dependencies.logger.error({ err: error }, message);
+
+  await unlinkCalendar(dependencies, ownerId).catch(createErrorLogger('Unlinking the calendar failed'));
+  const user = await deleteUserRows(dependencies.database, ownerId);
+  if (!user) return;
+  await Promise.all([
+    deleteAccountPhotoFiles(dependencies, ownerId).catch(createErrorLogger('Deleting photo files failed')),
+    revokeAppleGrant(dependencies, user).catch(createErrorLogger('Revoking the Apple grant failed')),
+  ]);
+}
