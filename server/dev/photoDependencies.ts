@@ -1,4 +1,10 @@
-import type { PhotoDependencies } from '../src/photos/photoDependencies.js';
+import { join } from 'node:path';
+import { createPhotoDependencies, type PhotoDependencies } from '../src/photos/photoDependencies.js';
 import type { DevContext } from './createDevDependencies.js';
 
-export const createDevPhotoDependencies = (_context: DevContext): PhotoDependencies => ({});
+export const createDevPhotoDependencies = ({
+  core,
+  environment,
+  dataDirectory,
+}: DevContext): PhotoDependencies =>
+  createPhotoDependencies(core, { PHOTO_DIRECTORY: join(dataDirectory, 'photos'), ...environment });
