@@ -1,7 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import { getServerUrl, type TestAccount } from './TestAccount';
 
-type Role = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
+type Role = 'heading' | 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
 
 /** Fails a test whose page throws. */
 export const test = baseTest.extend({
