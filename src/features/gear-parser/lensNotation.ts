@@ -1,0 +1,34 @@
+import { COMMON_FOCAL_LENGTHS } from './catalog/lenses';
+
+const MILLIMETERS = /(?:^|[a-z/-])\d{1,4}(?:\.\d)?mm/;
+const ZOOM_RANGE = /^(?:[a-z]{1,3}-?s?|\d(?:\.\d)?\/)?(\d{1,3})-(\d{2,3})(?:$|[/lfgs])/;
+const FOCAL_LENGTH_WITH_APERTURE = /^[a-z]{0,3}\d{2,3}(?:\/f?|f\/?)\d(?!\d)|^\d(?:\.\d\d?)?\/\d{2,3}/;
+const FOCAL_LENGTH_WITH_SERIES =
+  /^(?:rf|ef|fe|xf|gf|xcd)-?\d\d$|^(?:rf|ef|fe)\d{2,3}l?$|^\d{2,3}(?:gm|art)$|^(?:50|85|100|135)l$/;
+const EXPLICIT_APERTURE = /^(?:f\/\d|[ft]\/?\d\.\d|1:\d\.\d)/;
+const APERTURE = /^(?:(?:[ft]\/?|1:)\d{1,2}(?:\.\d\d?)?|\d\.\d\d?)(?:-\d(?:\.\d)?)?(?:[dglse]|gm)?$/;
+const T_STOP = /(?:^|mm)t\/?\d(?:\.\d|$)/;
+const MIN_ZOOM_RATIO = 1.2;
+const MAX_ZOOM_RATIO = 25;
+
+function isZoomRange(word: string): boolean {
+  const [, shortest, longest] = ZOOM_RANGE.exec(word) ?? [];
+  const ratio = Number(longest) / Number(shortest);
+  return Number(shortest) >= 7 && ratio >= MIN_ZOOM_RATIO && ratio <= MAX_ZOOM_RATIO;
+}
+
+export const isAperture = (word: string): boolean => APERTURE.test(word);
+
+export const isTStop = (word: string): boolean => T_STOP.test(word);
+
+export const isCommonFocalLength = (word: string): boolean => COMMON_FOCAL_LENGTHS.includes(Number(word));
+
+/** Whether `word` gives a focal length beyond doubt: "35mm", "24-70", "50/1.4", or "85" before "1.2". */
+export const isFocalLength = (word: string, nextWord: string): boolean =>
+  MILLIMETERS.test(word) ||
+  isZoomRange(word) ||
+  FOCAL_LENGTH_WITH_APERTURE.test(word) ||
+  FOCAL_LENGTH_WITH_SERIES.test(word) ||
+  (/^[a-z]{0,2}\d{2,3}$/.test(word) && isAperture(nextWord));
+
+export const isExplicitAperture = (word: string): boolean => EXPLICIT_APERTURE.test(word);

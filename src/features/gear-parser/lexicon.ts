@@ -1,0 +1,149 @@
+import type { GearCategory } from '../records/types';
+import { AUDIO } from './catalog/audio';
+import { BRAND_ALIASES } from './catalog/brandAliases';
+import { CAMERAS } from './catalog/cameras';
+import { DRONES } from './catalog/drones';
+import {
+  ACRONYMS,
+  COUNTING_UNITS,
+  GRAMMAR,
+  MEASUREMENT_UNITS,
+  MODIFIERS,
+  QUANTITY_WORDS,
+  TOPICS,
+} from './catalog/grammar';
+import { CINEMA_LENS_MARKERS, CINEMA_LENSES, LENS_MOUNTS, LENSES } from './catalog/lenses';
+import { LIGHTING } from './catalog/lighting';
+import { MEDIA } from './catalog/media';
+import { OTHER } from './catalog/other';
+import { POWER } from './catalog/power';
+import { SUPPORT } from './catalog/support';
+import type { CategoryCatalog, TermList } from './catalog/types';
+import { pluralize } from './inflection';
+import { createSpellingIndex, type SpellingIndex } from './spelling';
+import { foldText } from './words';
+
+export type GrammarKind = keyof typeof GRAMMAR;
+type GearKind = 'brand' | 'model' | 'noun' | 'dependentNoun' | 'weakNoun';
+type OtherKind = 'mount' | 'cinemaMarker' | 'topic' | 'modifier' | 'quantity' | 'countingUnit';
+
+export type Term = {
+  kind: GrammarKind | GearKind | OtherKind;
+  category?: GearCategory;
+  brand?: string;
+  quantity?: number;
+  isCinemaLens?: boolean;
+  isPlural?: boolean;
+};
+
+export type Lexicon = {
+  terms: Map<string, Term>;
+  termsByBrand: Map<string, Map<string, Term>>;
+  /** The first `PREFIX_LENGTH` characters of every key, with digits as `#`. They end most lookups early. */
+  prefixes: Set<string>;
+  measurementUnits: Set<string>;
+  acronyms: Set<string>;
+  spelling: SpellingIndex;
+};
+
+export const PREFIX_LENGTH = 5;
+
+export const CATALOGS = [
+  CAMERAS,
+  LENSES,
+  CINEMA_LENSES,
+  AUDIO,
+  LIGHTING,
+  DRONES,
+  POWER,
+  MEDIA,
+  SUPPORT,
+  OTHER,
+];
+
+const MIN_PLURAL_LENGTH = 3;
+
+function expandAlternatives(pattern: string): string[] {
+  const start = pattern.indexOf('(');
+  if (start < 0) return [pattern];
+  const end = pattern.indexOf(')', start);
+  return pattern
+    .slice(start + 1, end)
+    .split('|')
+    .flatMap((choice) => expandAlternatives(pattern.slice(0, start) + choice + pattern.slice(end + 1)));
+}
+
+export const listTerms = (list: TermList = ''): string[] =>
+  list === '' ? [] : list.split(/,\s*/).flatMap(expandAlternatives);
+
+const toKey = (text: string) => foldText(text).replace(/[^a-z0-9#]/g, '');
+
+function createLexicon(): Lexicon {
+  const terms = new Map<string, Term>();
+  const termsByBrand = new Map<string, Map<string, Term>>();
+  const prefixes = new Set<string>();
+
+  /** A later term replaces an earlier one with the same key. A generated plural replaces nothing. */
+  function addTerms(list: TermList | undefined, term: Term, target = terms) {
+    const pluralTerm = (term.category || term.kind === 'topic') && { ...term, isPlural: true };
+    for (const text of listTerms(list)) {
+      const key = toKey(text);
+      target.set(key, term);
+      prefixes.add(key.slice(0, PREFIX_LENGTH).replace(/\d/g, '#'));
+      if (!pluralTerm || key.length < MIN_PLURAL_LENGTH || !/[a-z]{2}$/.test(key)) continue;
+      const pluralKey = pluralize(key);
+      if (!target.has(pluralKey)) target.set(pluralKey, pluralTerm);
+      if (key.length < PREFIX_LENGTH) prefixes.add(pluralKey.slice(0, PREFIX_LENGTH).replace(/\d/g, '#'));
+    }
+  }
+
+  function addCatalog(catalog: CategoryCatalog) {
+    const shared = { category: catalog.category, isCinemaLens: catalog === CINEMA_LENSES };
+    addTerms(catalog.weakNouns, { ...shared, kind: 'weakNoun' });
+    addTerms(catalog.dependentNouns, { ...shared, kind: 'dependentNoun' });
+    addTerms(catalog.nouns, { ...shared, kind: 'noun' });
+    for (const brand of listTerms(catalog.brands)) {
+      addTerms(brand, { ...shared, kind: 'brand', brand });
+      addTerms(BRAND_ALIASES[brand], { ...shared, kind: 'brand', brand });
+    }
+    for (const [brand, list] of Object.entries(catalog.models)) {
+      addTerms(list, { ...shared, kind: 'model', brand });
+    }
+    for (const [brand, list] of Object.entries(catalog.brandedModels ?? {})) {
+      const brandTerms = termsByBrand.get(brand) ?? new Map<string, Term>();
+      termsByBrand.set(brand, brandTerms);
+      addTerms(list, { ...shared, kind: 'model', brand }, brandTerms);
+    }
+  }
+
+  addTerms(TOPICS, { kind: 'topic' });
+  addTerms(MODIFIERS, { kind: 'modifier' });
+  CATALOGS.forEach(addCatalog);
+  addTerms(LENS_MOUNTS, { kind: 'mount' });
+  addTerms(CINEMA_LENS_MARKERS, { kind: 'cinemaMarker', isCinemaLens: true });
+  addTerms(COUNTING_UNITS, { kind: 'countingUnit' });
+  for (const [kind, list] of Object.entries(GRAMMAR)) addTerms(list, { kind: kind as GrammarKind });
+  for (const [quantity, list] of Object.entries(QUANTITY_WORDS)) {
+    addTerms(list, { kind: 'quantity', quantity: Number(quantity) });
+  }
+
+  const gearText = CATALOGS.flatMap(({ brands, nouns, dependentNouns, models }) => [
+    nouns,
+    dependentNouns,
+    brands,
+    ...Object.values(models),
+  ]).join();
+  return {
+    terms,
+    termsByBrand,
+    prefixes,
+    measurementUnits: new Set(listTerms(MEASUREMENT_UNITS)),
+    acronyms: new Set(listTerms(ACRONYMS)),
+    spelling: createSpellingIndex(foldText(gearText)),
+  };
+}
+
+let lexicon: Lexicon | undefined;
+
+/** Builds the indexes on first use, so that importing the parser costs nothing at start-up. */
+export const getLexicon = (): Lexicon => (lexicon ??= createLexicon());

@@ -1,0 +1,28 @@
+import { LIMITS } from '../../services/api/generated/constants';
+import type { GearClassification } from './classifyGearName';
+import { formatName, getMaker } from './formatName';
+import { resolveAmbiguities } from './resolveAmbiguities';
+import { type Item, selectItems } from './selectItems';
+import { splitPhrases } from './splitPhrases';
+import { tokenize } from './tokenize';
+
+export type ParsedGear = GearClassification & { name: string; quantity: number };
+
+export const MAX_DESCRIPTION_LENGTH = 500;
+
+function toParsedGear({ tokens, qualifier, category, highValue, quantity = 1 }: Item): ParsedGear {
+  const isCounted = quantity > 1;
+  return {
+    name: formatName([...tokens, ...qualifier], isCounted),
+    category,
+    quantity: Math.min(Math.max(quantity, 1), LIMITS.quantity),
+    highValue,
+    ...getMaker(tokens, isCounted),
+  };
+}
+
+/** Returns the gear that `text` lists, in order. Only the first `MAX_DESCRIPTION_LENGTH` characters are read. */
+export function parseGearDescription(text: string): ParsedGear[] {
+  const tokens = resolveAmbiguities(tokenize(text.slice(0, MAX_DESCRIPTION_LENGTH)));
+  return selectItems(splitPhrases(tokens)).map(toParsedGear);
+}

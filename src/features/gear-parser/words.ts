@@ -1,0 +1,67 @@
+export type Word = {
+  /** As typed. */
+  text: string;
+  /** In lowercase and without accents. */
+  folded: string;
+};
+
+const LETTER_OR_DIGIT = '[a-z0-9\\u00c0-\\u1fff\\u3040-\\ud7a3]';
+
+/** Punctuation that stays inside a word. A slash does so only in an aperture or a fraction, not in "R5/R6". */
+const CONNECTORS = [
+  "[-']",
+  '\\.(?=\\d)',
+  '(?<=\\b[a-z])[.&]',
+  '(?<=\\bb)\\+(?=w\\b)',
+  '(?<=\\d):(?=\\d)',
+  '(?<=(?:\\b|\\d|mm)[ft])/(?=\\d)',
+  '(?<=\\d|mm)/(?=f?\\d(?![\\dd]| ?x| [a-z]{3}))',
+  '(?<=(?:^|[^\\w./])\\d(?:\\.\\d\\d?)?)/(?=\\d)',
+].join('|');
+
+const WORD_OR_SYMBOL = new RegExp(
+  `${LETTER_OR_DIGIT}+(?:(?:${CONNECTORS})${LETTER_OR_DIGIT}+)*(?:(?<=\\d)["'])?|\\n|[^\\s"'\\ufe0f]`,
+  'gi',
+);
+
+const NON_ASCII = /[^\x20-\x7e\n]/;
+
+/** Applied in order, to give each notation one spelling. */
+const REWRITES: [pattern: RegExp, replacement: string][] = [
+  [/[‘’`´]/g, "'"],
+  [/[“”″]/g, '"'],
+  [/[‐‑–]/g, '-'],
+  [/α/g, 'a'],
+  [/ƒ/g, 'f'],
+  [/[®™\u0300-\u036f\u200b-\u200d]/g, ''],
+  [/\bw\/o\b/gi, 'without '],
+  [/\bw\//gi, 'with '],
+  [/(^|\n) {0,8}\d\d?[.)](?!\d)/g, '$1•'],
+  [/ \d\d?\)(?<!\([^)]{0,40}\)) /g, ' • '],
+  [/(\d) (mm)\b/gi, '$1$2'],
+  [/\b(\d\d)(?:mm)?(?: - | to |mm-)(\d{2,3})(?=mm| f| \d\.\d)/gi, '$1-$2'],
+  [/\b(f) ?\/ ?(\d)/gi, '$1/$2'],
+  [/\b(f) (\d\.\d)/gi, '$1/$2'],
+  [/(\bf\/?\d|mm \d|\b1:\d),(\d)\b/gi, '$1.$2'],
+  [/(\d),(000)/g, '$1$2'],
+  [/\*(\d\d?)(?=$|[\n,])/g, ' x$1'],
+];
+
+export function foldText(text: string): string {
+  const lowercase = text.toLowerCase();
+  if (!NON_ASCII.test(lowercase)) return lowercase;
+  return lowercase
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ø/g, 'o')
+    .replace(/×/g, 'x');
+}
+
+/** Returns the words of `text`. Each punctuation mark, symbol and line break is a word of its own. */
+export function splitWords(text: string): Word[] {
+  const rewritten = REWRITES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.normalize('NFC'),
+  );
+  return (rewritten.match(WORD_OR_SYMBOL) ?? []).map((word) => ({ text: word, folded: foldText(word) }));
+}
