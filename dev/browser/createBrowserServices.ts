@@ -39,7 +39,7 @@ export const createBrowserServices = (apiUrl: string): AppServices => ({
   DateTimePicker: BrowserDateTimePicker,
   createId: () => crypto.randomUUID(),
   getTime: () => Date.now(),
-  ...createBrowserAppleServices(),
+  ...createBrowserAppleServices(apiUrl),
   ...createBrowserCalendarServices(),
   ...createBrowserFileServices(),
   ...createBrowserPhotoServices(),

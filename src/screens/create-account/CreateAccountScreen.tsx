@@ -1,66 +1,38 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { AppText } from '../../components/app-text/AppText';
-import { Button } from '../../components/button/Button';
 import { EmailField } from '../../components/email-field/EmailField';
-import { FieldError } from '../../components/field-error/FieldError';
 import { PasswordField } from '../../components/password-field/PasswordField';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
+import { SubmitButton } from '../../components/submit-button/SubmitButton';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useServices } from '../../hooks/useServices';
-import { hasErrorCode } from '../../services/api/Api';
-import { describeApiError } from '../../services/api/describeApiError';
-import { LIMITS } from '../../services/api/generated/constants';
 import { createAccountSchema } from '../../validation/authSchemas';
 
 export const CreateAccountScreen = () => {
   const { api, session } = useServices();
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    resolver: zodResolver(createAccountSchema),
+  const form = useRequestForm({
+    schema: createAccountSchema,
     defaultValues: { email: '', password: '' },
-  });
-
-  const createAccount = handleSubmit(async (body) => {
-    try {
-      session.signIn(await api.request('post', '/auth/signup', { body }));
-    } catch (error) {
-      if (hasErrorCode(error, 'email_taken'))
-        setError(
-          'email',
-          { message: 'This email already has an account. Sign in instead.' },
-          { shouldFocus: true },
-        );
-      else setError('root', { message: describeApiError(error) });
-    }
+    fieldErrorsByCode: {
+      email_taken: { name: 'email', message: 'This email already has an account. Sign in instead.' },
+    },
+    sendRequest: async (body) => session.signIn(await api.request('post', '/auth/signup', { body })),
   });
 
   return (
-    <Screen
-      title="New account"
-      actions={
-        <Button
-          label="Create account"
-          variant="primary"
-          isBusy={formState.isSubmitting}
-          onPress={createAccount}
-        />
-      }
-    >
+    <Screen title="New account" actions={<SubmitButton label="Create account" form={form} />}>
       <ScrollContent className="gap-4">
         <AppText tone="muted">
           Your account keeps your gear, kits and shoots in step on every device. Kitcall is free.
         </AppText>
-        <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+        <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus('password')} />
         <PasswordField
-          control={control}
+          isNew
+          control={form.control}
           name="password"
           label="Password"
-          hint={`At least ${LIMITS.passwordMinLength} characters`}
-          autoComplete="new-password"
-          returnKeyType="go"
-          onSubmitEditing={() => void createAccount()}
+          onSubmitEditing={form.submit}
         />
-        <FieldError message={formState.errors.root?.message} />
       </ScrollContent>
     </Screen>
   );

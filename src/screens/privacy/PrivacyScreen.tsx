@@ -1,3 +1,48 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/app-text/AppText';
 import { Screen } from '../../components/screen/Screen';
+import { ScrollContent } from '../../components/screen/ScrollContent';
+import { SectionTitle } from '../../components/section-title/SectionTitle';
+import { Viewfinder } from '../../components/viewfinder/Viewfinder';
 
-export const PrivacyScreen = () => <Screen title="privacy">{null}</Screen>;
+const SECTIONS = [
+  {
+    title: 'In your account',
+    text: "Your email, an account id, and the gear, kits, shoots, notes, flags and verification photos that you add. They are linked to your account and kept on Kitcall's server, so that your devices stay in step.",
+  },
+  {
+    title: 'Codes and passwords',
+    text: 'Lockbox codes are encrypted on this phone and on the server, which holds the key in order to sync them. Your password is stored only as a hash.',
+  },
+  {
+    title: 'On this phone',
+    text: 'Gear descriptions and serial numbers are read on this phone. Android reads text through Google Play services. Kitcall never asks for your location or contacts.',
+  },
+  {
+    title: 'Google and Apple',
+    text: "If you connect Google Calendar, the server reads your upcoming events and can't change them. Only the events you import are saved. If you sign in with Apple, Kitcall gets an id and the email you choose to share.",
+  },
+  {
+    title: 'Export and delete',
+    text: 'Export or delete your data in Settings at any time. Deleting removes your records and photos, and ends the Google and Apple connections. The server keeps only a hash of each sign-in, linked to no one, to tell your other devices to erase their copy.',
+  },
+];
+
+export const PrivacyScreen = () => (
+  <Screen title="Privacy">
+    <ScrollContent className="gap-2">
+      <Viewfinder className="gap-1 p-5">
+        <AppText variant="heading">No ads. No tracking.</AppText>
+        <AppText tone="muted">
+          Your data is never sold. Kitcall uses no advertising id and no analytics.
+        </AppText>
+      </Viewfinder>
+      {SECTIONS.map(({ title, text }) => (
+        <View key={title} className="gap-2">
+          <SectionTitle title={title} />
+          <AppText variant="prose">{text}</AppText>
+        </View>
+      ))}
+    </ScrollContent>
+  </Screen>
+);

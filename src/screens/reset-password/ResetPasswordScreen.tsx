@@ -1,3 +1,19 @@
-import { Screen } from '../../components/screen/Screen';
+import { useState } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { CodeRequestStep } from './CodeRequestStep';
+import { NewPasswordStep } from './NewPasswordStep';
 
-export const ResetPasswordScreen = () => <Screen title="reset password">{null}</Screen>;
+export const ResetPasswordScreen = ({ route }: ScreenProps<'ResetPassword'>) => {
+  const [{ email, isCodeSent }, setProgress] = useState({
+    email: route.params?.email ?? '',
+    isCodeSent: false,
+  });
+  return isCodeSent ? (
+    <NewPasswordStep email={email} onRestart={() => setProgress({ email, isCodeSent: false })} />
+  ) : (
+    <CodeRequestStep
+      initialEmail={email}
+      onCodeSent={(recipient) => setProgress({ email: recipient, isCodeSent: true })}
+    />
+  );
+};

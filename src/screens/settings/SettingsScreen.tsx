@@ -3,6 +3,7 @@ import { TabScreen } from '../../components/screen/TabScreen';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
 import { CalendarSection } from './CalendarSection';
+import { DataSection } from './DataSection';
 import { InventorySection } from './InventorySection';
 import { ReminderSection } from './ReminderSection';
 import { SessionSection } from './SessionSection';
@@ -15,6 +16,7 @@ export const SettingsScreen = () => (
       <ReminderSection />
       <InventorySection />
       <AppearanceSection />
+      <DataSection />
       <SessionSection />
     </ScrollContent>
   </TabScreen>

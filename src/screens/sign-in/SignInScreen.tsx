@@ -1,75 +1,83 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
-import { useStore } from 'zustand';
-import { AppText } from '../../components/app-text/AppText';
+import Check from 'lucide-react-native/icons/check';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { AppleButton } from '../../components/apple-button/AppleButton';
 import { Button } from '../../components/button/Button';
-import { CategoryIcon } from '../../components/category-icon/CategoryIcon';
 import { EmailField } from '../../components/email-field/EmailField';
-import { FieldError } from '../../components/field-error/FieldError';
 import { Notice } from '../../components/notice/Notice';
 import { PasswordField } from '../../components/password-field/PasswordField';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
-import { Viewfinder } from '../../components/viewfinder/Viewfinder';
+import { SubmitButton } from '../../components/submit-button/SubmitButton';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useServices } from '../../hooks/useServices';
+import { useSessionState } from '../../hooks/useSessionState';
 import type { ScreenProps } from '../../navigation/routes';
-import { hasErrorCode } from '../../services/api/Api';
-import { describeApiError } from '../../services/api/describeApiError';
+import { isServerUnreachable } from '../../services/api/Api';
 import { signInSchema } from '../../validation/authSchemas';
+import { Brand } from './Brand';
+import { useSignInOptions } from './useSignInOptions';
+
+const TALL_WINDOW_HEIGHT = 800;
 
 export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
   const { api, session } = useServices();
-  const storedUser = useStore(session.state, (state) => state.storedUser);
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    resolver: zodResolver(signInSchema),
-    defaultValues: { email: storedUser?.email ?? '', password: '' },
+  const { storedUser, signInMethod, isAccountDeleted } = useSessionState((state) => state);
+  const { canUseApple, canResetPassword, isOffline } = useSignInOptions();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isWindowShort = useWindowDimensions().height < TALL_WINDOW_HEIGHT;
+  const form = useRequestForm({
+    schema: signInSchema,
+    defaultValues: { email: (signInMethod === 'password' && storedUser?.email) || '', password: '' },
+    fieldErrorsByCode: { wrong_password: { name: 'password', message: 'Wrong password' } },
+    sendRequest: async (body) => session.signIn(await api.request('post', '/auth/login', { body })),
   });
+  const canContinueOffline = storedUser !== null && (isOffline || isServerUnreachable(form.requestError));
 
-  const signIn = handleSubmit(async (body) => {
-    try {
-      session.signIn(await api.request('post', '/auth/login', { body }));
-    } catch (error) {
-      if (hasErrorCode(error, 'wrong_password'))
-        setError('password', { message: 'Wrong password' }, { shouldFocus: true });
-      else setError('root', { message: describeApiError(error) });
-    }
-  });
-
-  return (
-    <Screen
-      actions={
+  const actions = (
+    <>
+      <SubmitButton label="Sign in" form={form} />
+      {canContinueOffline && <Button label="Continue offline" onPress={() => session.continueOffline()} />}
+      {!isKeyboardVisible && !canContinueOffline && (
         <>
-          <Button label="Sign in" variant="primary" isBusy={formState.isSubmitting} onPress={signIn} />
+          {canUseApple && <AppleButton onSignedIn={(response) => session.signIn(response, 'apple')} />}
           <Button label="Create account" onPress={() => navigation.navigate('CreateAccount')} />
         </>
-      }
-    >
-      <ScrollContent className="gap-4 pt-8">
-        <Viewfinder className="mb-3 items-center px-4 py-8">
-          <CategoryIcon category="camera" size={72} />
-          <AppText role="heading" variant="figure" className="uppercase">
-            Kitcall
-          </AppText>
-          <AppText tone="muted" className="text-center">
-            Pack it all. Bring it all home.
-          </AppText>
-        </Viewfinder>
-        {storedUser && (
-          <Notice message="You were signed out. Your work is still on this phone, and syncs when you sign in." />
+      )}
+    </>
+  );
+
+  return (
+    <Screen actions={actions}>
+      <ScrollContent className={`gap-4 ${isKeyboardVisible ? 'pt-4' : ''}`}>
+        {!isKeyboardVisible && (
+          <>
+            <Brand isCompact={isWindowShort || storedUser !== null || isAccountDeleted} />
+            {storedUser && (
+              <Notice message="You were signed out. Your work is still on this phone, and syncs when you sign in." />
+            )}
+            {isAccountDeleted && (
+              <Notice tone="foreground" icon={Check} message="Your account and all its data were deleted." />
+            )}
+          </>
         )}
-        <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
-        <PasswordField
-          control={control}
-          name="password"
-          label="Password"
-          autoComplete="current-password"
-          returnKeyType="go"
-          onSubmitEditing={() => void signIn()}
-        />
-        <FieldError message={formState.errors.root?.message} />
-        {storedUser && formState.errors.root && (
-          <Button label="Continue offline" onPress={() => session.continueOffline()} />
-        )}
+        <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus('password')} />
+        <View>
+          <PasswordField
+            control={form.control}
+            name="password"
+            label="Password"
+            onSubmitEditing={form.submit}
+          />
+          {canResetPassword && (
+            <Button
+              label="Forgot password?"
+              variant="link"
+              className="self-end"
+              onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+            />
+          )}
+        </View>
       </ScrollContent>
     </Screen>
   );

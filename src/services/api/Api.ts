@@ -48,3 +48,8 @@ export class ApiError extends Error {
 
 export const hasErrorCode = (error: unknown, code: string): boolean =>
   error instanceof ApiError && error.code === code;
+
+/** True if the server gave no answer of its own, as opposed to a refusal. */
+export const isServerUnreachable = (error: unknown): boolean =>
+  error instanceof ApiError &&
+  (error.status === undefined || error.status >= 500 || error.code === 'unexpected_response');

@@ -8,19 +8,32 @@ import { type Account, type AccountServices, openAccount, type SessionEndCode } 
 
 const USER_KEY = 'user';
 const SESSION_KEY = 'session';
+const SIGN_IN_METHOD_KEY = 'signInMethod';
+
+/** An account has exactly one, for its whole life. */
+export type SignInMethod = 'password' | 'apple';
 
 export type SessionState = {
   /** `null` shows Sign in. */
   account: Account | null;
   /** The account whose data is on this device. With no `account`, its session has ended. */
   storedUser: User | null;
+  /** How `storedUser` signs in. */
+  signInMethod: SignInMethod;
+  /** True from the deletion of the account, on any device, until the next sign-in. */
+  isAccountDeleted: boolean;
 };
 
 type SessionServices = AccountServices & Pick<CoreServices, 'secureStorage'>;
 
 /** Opens, closes and erases the account on this device. An ended session never erases queued writes. */
 export class SessionManager {
-  readonly state = createStore<SessionState>(() => ({ account: null, storedUser: null }));
+  readonly state = createStore<SessionState>(() => ({
+    account: null,
+    storedUser: null,
+    signInMethod: 'password',
+    isAccountDeleted: false,
+  }));
 
   private readonly deviceStorage: KeyValueStorage;
   private readonly eraseListeners = new Set<(userId: string) => void>();
@@ -29,20 +42,23 @@ export class SessionManager {
     this.deviceStorage = services.storage.open('device');
     const storedUser = readJson<User>(this.deviceStorage, USER_KEY);
     if (!storedUser) return;
+    if (this.deviceStorage.get(SIGN_IN_METHOD_KEY) === 'apple')
+      this.state.setState({ signInMethod: 'apple' });
     // The token is stored with its user id, so that a crash cannot pair it with another account's queue.
     const [userId, token] = services.secureStorage.get(SESSION_KEY)?.split(' ') ?? [];
     if (token && userId === storedUser.id) this.open(storedUser, token);
     else this.state.setState({ storedUser });
   }
 
-  signIn({ token, user }: ApiSchemas['AuthResponse']): void {
+  signIn({ token, user }: ApiSchemas['AuthResponse'], signInMethod: SignInMethod = 'password'): void {
     this.close();
     const account = this.createAccount(user, token);
     // The server may have been restored from a backup since the last pull.
     account.store.clearCursor();
     writeJson(this.deviceStorage, USER_KEY, user);
+    this.deviceStorage.set(SIGN_IN_METHOD_KEY, signInMethod);
     this.services.secureStorage.set(SESSION_KEY, `${user.id} ${token}`);
-    this.state.setState({ account, storedUser: user });
+    this.state.setState({ account, storedUser: user, signInMethod, isAccountDeleted: false });
   }
 
   /** Opens the stored account with no session. Its writes wait for the next sign-in. */
@@ -66,6 +82,13 @@ export class SessionManager {
     this.eraseAccount();
   }
 
+  /** Does nothing unless `userId` is the stored account, because a slow reply can outlive the next sign-in. */
+  eraseDeletedAccount(userId: string): void {
+    if (this.state.getState().storedUser?.id !== userId) return;
+    this.eraseAccount();
+    this.state.setState({ isAccountDeleted: true });
+  }
+
   /** Removes the account's data from this device. */
   eraseAccount(): void {
     const { storedUser } = this.state.getState();
@@ -74,6 +97,7 @@ export class SessionManager {
     eraseAccountStorage(this.services.storage, storedUser.id);
     for (const listener of this.eraseListeners) listener(storedUser.id);
     this.deviceStorage.remove(USER_KEY);
+    this.deviceStorage.remove(SIGN_IN_METHOD_KEY);
     this.state.setState({ storedUser: null });
   }
 
@@ -89,9 +113,8 @@ export class SessionManager {
 
   private createAccount(user: User, token: string | null): Account {
     const account = openAccount(this.services, user, token, (code: SessionEndCode) => {
-      if (this.state.getState().account !== account) return;
-      if (code === 'account_deleted') this.eraseAccount();
-      else this.requireSignIn();
+      if (code === 'account_deleted') this.eraseDeletedAccount(user.id);
+      else if (this.state.getState().account === account) this.requireSignIn();
     });
     return account;
   }
