@@ -1,42 +1,74 @@
-import { and, type Column, eq, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../database/definePreparedQuery.js';
 import { ENTITIES } from './entities.js';
 import { ENTITY_NAMES, type EntityName } from './enums.js';
-import { ENTITY_TABLES, getColumn, type RecordScope, toLiveRecord } from './recordRows.js';
+import {
+  convertLockboxCode,
+  ENTITY_TABLES,
+  getColumn,
+  hasOwnerAndAnyId,
+  mapByEntity,
+  type RecordScope,
+  selectFields,
+} from './recordRows.js';
 import { listParents, type LiveRecord, type RecordReference, type Tombstone } from './records.js';
 import { RecordSet } from './RecordSet.js';
 import type { RecordChange } from './syncSchemas.js';
 import { tombstones } from './tables.js';
 
-/** Binds `ids` as one array parameter, where `inArray` would bind one parameter for each id. */
-export const isAnyOf = (column: Column, ids: string[]) => sql`${column} = any(${sql.param(ids)})`;
+/** Returns a function that selects the records of `entity` whose `fieldName` is among `ids`. */
+function defineRecordQuery(entity: EntityName, fieldName: string) {
+  const table = ENTITY_TABLES[entity];
+  const selectRows = definePreparedQuery(`select_${entity}_by_${fieldName}`, (database) =>
+    database
+      .select({
+        id: table.id,
+        fields: selectFields(entity),
+        updatedAt: table.updatedAt,
+        firstCreatedAt: table.firstCreatedAt,
+        lastCreatedAt: table.lastCreatedAt,
+        lastDeletedAt: table.lastDeletedAt,
+        fieldUpdatedAt: table.fieldUpdatedAt,
+      })
+      .from(table)
+      .where(hasOwnerAndAnyId(table, getColumn(table, fieldName))),
+  );
+  return async (scope: RecordScope, ids: string[]): Promise<LiveRecord[]> => {
+    if (ids.length === 0) return [];
+    const rows = await selectRows(scope.transaction, { ownerId: scope.ownerId, ids });
+    return rows.map((row) => ({
+      entity,
+      deleted: false,
+      ...row,
+      fields: convertLockboxCode(scope, row, 'decrypt'),
+    }));
+  };
+}
+
+const RECORD_QUERIES = mapByEntity((entity) => defineRecordQuery(entity, 'id'));
+
+const CHILD_QUERIES = ENTITY_NAMES.flatMap((entity) =>
+  Object.entries(ENTITIES[entity].parents ?? {}).map(([fieldName, parentEntity]) => ({
+    parentEntity,
+    selectChildren: defineRecordQuery(entity, fieldName),
+  })),
+);
+
+const selectTombstoneRows = definePreparedQuery('select_tombstones', (database) =>
+  database
+    .select({ entity: tombstones.entity, id: tombstones.id, updatedAt: tombstones.updatedAt })
+    .from(tombstones)
+    .where(hasOwnerAndAnyId(tombstones, tombstones.id)),
+);
+
+async function selectTombstones({ transaction, ownerId }: RecordScope, ids: string[]): Promise<Tombstone[]> {
+  if (ids.length === 0) return [];
+  const rows = await selectTombstoneRows(transaction, { ownerId, ids });
+  return rows.map((row) => ({ ...row, deleted: true }));
+}
 
 const listIds = (references: RecordReference[], entity: EntityName) => [
   ...new Set(references.filter((reference) => reference.entity === entity).map(({ id }) => id)),
 ];
-
-async function selectRecords(
-  scope: RecordScope,
-  entity: EntityName,
-  fieldName: string,
-  ids: string[],
-): Promise<LiveRecord[]> {
-  if (ids.length === 0) return [];
-  const table = ENTITY_TABLES[entity];
-  const rows = await scope.transaction
-    .select()
-    .from(table)
-    .where(and(eq(table.ownerId, scope.ownerId), isAnyOf(getColumn(table, fieldName), ids)));
-  return rows.map((row) => toLiveRecord(scope, entity, row));
-}
-
-async function selectTombstones(scope: RecordScope, ids: string[]): Promise<Tombstone[]> {
-  if (ids.length === 0) return [];
-  const rows = await scope.transaction
-    .select({ entity: tombstones.entity, id: tombstones.id, updatedAt: tombstones.updatedAt })
-    .from(tombstones)
-    .where(and(eq(tombstones.ownerId, scope.ownerId), isAnyOf(tombstones.id, ids)));
-  return rows.map((row) => ({ ...row, deleted: true }));
-}
 
 /** Loads every record that `changes` can read or change, with a number of queries that does not grow with them. */
 export async function loadRecords(scope: RecordScope, changes: RecordChange[]): Promise<RecordSet> {
@@ -51,7 +83,7 @@ export async function loadRecords(scope: RecordScope, changes: RecordChange[]): 
 
   // Children come first, because a shoot item adds its shoot to the references.
   for (const entity of ENTITY_NAMES.toReversed()) {
-    const loaded = await selectRecords(scope, entity, 'id', listIds(references, entity));
+    const loaded = await RECORD_QUERIES[entity](scope, listIds(references, entity));
     records.addLoaded(loaded);
     for (const record of loaded) {
       if (entity === 'shootItem') references.push(...listParents(entity, record.fields));
@@ -60,14 +92,10 @@ export async function loadRecords(scope: RecordScope, changes: RecordChange[]): 
   }
 
   const absentIds = references.filter((reference) => !records.get(reference)).map(({ id }) => id);
-  records.addLoaded(await selectTombstones(scope, absentIds));
+  records.addLoaded(await selectTombstones(scope, [...new Set(absentIds)]));
 
-  for (const entity of ENTITY_NAMES) {
-    for (const [fieldName, parentEntity] of Object.entries(ENTITIES[entity].parents ?? {})) {
-      records.addLoaded(
-        await selectRecords(scope, entity, fieldName, listIds(parentsOfNeededChildren, parentEntity)),
-      );
-    }
+  for (const { parentEntity, selectChildren } of CHILD_QUERIES) {
+    records.addLoaded(await selectChildren(scope, listIds(parentsOfNeededChildren, parentEntity)));
   }
   return records;
 }

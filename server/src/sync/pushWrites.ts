@@ -1,18 +1,17 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { createUnauthorizedError } from '../auth/sessions.js';
-import { users } from '../auth/tables.js';
+import { z } from 'zod';
+import { createAccountDeletedError } from '../auth/sessions.js';
+import { runTransaction } from '../database/runTransaction.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { formatValidationError } from '../http/ApiError.js';
 import { LIMITS } from '../limits.js';
 import { applyChange } from './applyChange.js';
 import { updateCleanRuns } from './cleanRuns.js';
-import { isAnyOf, loadRecords } from './loadRecords.js';
-import type { RecordScope } from './recordRows.js';
+import { loadRecords } from './loadRecords.js';
+import { claimWriteIds, lockSyncState, releaseWriteIds, updateSyncState } from './pushQueries.js';
 import { type StoredRecord, WriteRejection } from './records.js';
 import type { RecordRevision, RecordSet } from './RecordSet.js';
 import { saveRecords } from './saveRecords.js';
 import { type SyncWrite, type UnvalidatedWrite, type WriteResult, writeSchema } from './syncSchemas.js';
-import { appliedWrites } from './tables.js';
 
 export type PushOutcome = {
   results: WriteResult[];
@@ -20,11 +19,13 @@ export type PushOutcome = {
   releasedPhotoPaths: string[];
 };
 
+const compiledWriteSchema = z.compile(writeSchema, { strict: true });
+
 function validateWrite(write: UnvalidatedWrite): SyncWrite | WriteRejection {
   if (write.changes.length > LIMITS.changesPerWrite) {
     return new WriteRejection('invalid_write', `changes: exceeds ${LIMITS.changesPerWrite} changes`);
   }
-  const result = writeSchema.safeParse(write);
+  const result = compiledWriteSchema.safeParse(write);
   return result.success
     ? result.data
     : new WriteRejection('invalid_write', formatValidationError(result.error));
@@ -54,17 +55,6 @@ const listReleasedPhotoPaths = (revisions: RecordRevision[]) =>
     .map(({ before }) => getPhotoPath(before))
     .filter((path) => typeof path === 'string');
 
-async function selectAppliedIds(
-  { transaction, ownerId }: RecordScope,
-  writeIds: string[],
-): Promise<Set<string>> {
-  const rows = await transaction
-    .select({ id: appliedWrites.id })
-    .from(appliedWrites)
-    .where(and(eq(appliedWrites.ownerId, ownerId), isAnyOf(appliedWrites.id, writeIds)));
-  return new Set(rows.map(({ id }) => id));
-}
-
 /**
  * Applies writes in order, in one transaction. The lock on the user's row serializes that user's
  * pushes, so `synced_at` increases in commit order and no commit lands behind a pull's cursor.
@@ -76,53 +66,41 @@ export function pushWrites(
 ): Promise<PushOutcome> {
   const entries = unvalidatedWrites.map((write) => ({ id: write.id, write: validateWrite(write) }));
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, 'write', async (transaction) => {
     const scope = { transaction, cipher, ownerId };
-    const [user] = await transaction
-      .select({ lastSyncedAt: users.lastSyncedAt, cleanRunCount: users.cleanRunCount })
-      .from(users)
-      .where(eq(users.id, ownerId))
-      .for('no key update');
-    if (!user) throw createUnauthorizedError();
+    const [user] = await lockSyncState(transaction, { ownerId });
+    if (!user) throw createAccountDeletedError();
 
-    const appliedIds = await selectAppliedIds(
-      scope,
-      entries.map(({ id }) => id),
-    );
+    const claimedRows = await claimWriteIds(transaction, { ownerId, ids: entries.map(({ id }) => id) });
+    const unappliedIds = new Set(claimedRows.map(({ id }) => id));
     const records = await loadRecords(
       scope,
       entries.flatMap(({ id, write }) =>
-        write instanceof WriteRejection || appliedIds.has(id) ? [] : write.changes,
+        write instanceof WriteRejection || !unappliedIds.has(id) ? [] : write.changes,
       ),
     );
 
     const serverTime = Date.now();
-    const newWriteIds: string[] = [];
     const results = entries.map(({ id, write }): WriteResult => {
-      if (appliedIds.has(id)) return { id, status: 'applied' };
+      if (!unappliedIds.has(id)) return { id, status: 'applied' };
       const rejection = write instanceof WriteRejection ? write : applyWrite(records, write, serverTime);
       if (rejection)
         return { id, status: 'rejected', error: { code: rejection.code, message: rejection.message } };
-      appliedIds.add(id);
-      newWriteIds.push(id);
+      unappliedIds.delete(id);
       return { id, status: 'applied' };
     });
+    if (unappliedIds.size > 0) await releaseWriteIds(transaction, { ownerId, ids: [...unappliedIds] });
 
     const revisions = records.listRevisions();
     if (revisions.length > 0) {
       const firstSyncedAt = Math.max(serverTime, user.lastSyncedAt + 1);
       await saveRecords(scope, revisions, firstSyncedAt);
-      await transaction
-        .update(users)
-        .set({
-          lastSyncedAt: firstSyncedAt + revisions.length - 1,
-          cleanRunCount: user.cleanRunCount + records.cleanRunDelta,
-        })
-        .where(eq(users.id, ownerId));
+      await updateSyncState(transaction, {
+        ownerId,
+        lastSyncedAt: firstSyncedAt + revisions.length - 1,
+        cleanRunCount: user.cleanRunCount + records.cleanRunDelta,
+      });
     }
-    await transaction
-      .insert(appliedWrites)
-      .select(sql`select ${ownerId}::uuid, unnest(${sql.param(newWriteIds)}::uuid[])`);
     return { results, releasedPhotoPaths: listReleasedPhotoPaths(revisions) };
   });
 }

@@ -1,17 +1,17 @@
-import { getTableColumns } from 'drizzle-orm';
+import { and, type Column, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Cipher } from '../crypto/cipher.js';
+import { toJsonValue } from '../database/columns.js';
 import type { Queryable } from '../database/database.js';
-import type { EntityName } from './enums.js';
-import type { Fields, LiveRecord } from './records.js';
+import { ENTITIES } from './entities.js';
+import { ENTITY_NAMES, type EntityName } from './enums.js';
+import type { Fields } from './records.js';
 import { accountSettings, flagEvents, gearItems, kitItems, kits, shootItems, shoots } from './tables.js';
 
 /** One user's records, as one transaction sees them. */
 export type RecordScope = { transaction: Queryable; cipher: Cipher; ownerId: string };
 
-export type EntityTable = PgTable & { ownerId: PgColumn; id: PgColumn; syncedAt: PgColumn };
-
-export const ENTITY_TABLES: Record<EntityName, EntityTable> = {
+export const ENTITY_TABLES = {
   accountSettings,
   gearItem: gearItems,
   kit: kits,
@@ -19,64 +19,41 @@ export const ENTITY_TABLES: Record<EntityName, EntityTable> = {
   shoot: shoots,
   shootItem: shootItems,
   flagEvent: flagEvents,
-};
+} satisfies Record<EntityName, PgTable>;
 
-export type Row = Record<string, unknown>;
-
-type EntityRow = Omit<LiveRecord, 'entity' | 'deleted' | 'fields'> & { ownerId: string; syncedAt: number };
+export const mapByEntity = <Value>(createValue: (entity: EntityName) => Value) =>
+  Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, createValue(entity)])) as Record<
+    EntityName,
+    Value
+  >;
 
 export const getColumn = (table: PgTable, propertyName: string) =>
   getTableColumns(table)[propertyName] as PgColumn;
 
-function convertLockboxCode(
+/** Matches the rows of the `ownerId` placeholder. */
+export const hasOwner = (table: { ownerId: Column }) => eq(table.ownerId, sql.placeholder('ownerId'));
+
+/** Matches the owner's rows whose `column` is in the `ids` placeholder, which is one array parameter. */
+export const hasOwnerAndAnyId = (table: { ownerId: Column }, column: Column) =>
+  and(hasOwner(table), sql`${column} = any(${sql.placeholder('ids')})`);
+
+/** Selects a record's fields as one JSON value, which decodes several times faster than a column each. */
+export function selectFields(entity: EntityName): SQL<Fields> {
+  const { immutableFields, fields, serverFields } = ENTITIES[entity];
+  const values = Object.keys({ ...immutableFields, ...fields, ...serverFields }).map(
+    (name) => sql`${toJsonValue(getColumn(ENTITY_TABLES[entity], name))} as ${sql.identifier(name)}`,
+  );
+  return sql`(select row_to_json(fields) from (select ${sql.join(values, sql`, `)}) as fields)`;
+}
+
+export function convertLockboxCode(
   scope: RecordScope,
-  shootId: string,
-  fields: Fields,
+  { id, fields }: { id: string; fields: Fields },
   direction: keyof Cipher,
 ): Fields {
   if (typeof fields.lockboxCode !== 'string') return fields;
   return {
     ...fields,
-    lockboxCode: scope.cipher[direction](fields.lockboxCode, `lockbox:${scope.ownerId}:${shootId}`),
-  };
-}
-
-export function toLiveRecord(
-  scope: RecordScope,
-  entity: EntityName,
-  row: Row,
-): LiveRecord & { syncedAt: number } {
-  const {
-    ownerId: _ownerId,
-    id,
-    syncedAt,
-    updatedAt,
-    firstCreatedAt,
-    lastCreatedAt,
-    lastDeletedAt,
-    fieldUpdatedAt,
-    ...fields
-  } = row as EntityRow;
-  return {
-    entity,
-    id,
-    deleted: false,
-    fields: convertLockboxCode(scope, id, fields, 'decrypt'),
-    syncedAt,
-    updatedAt,
-    firstCreatedAt,
-    lastCreatedAt,
-    lastDeletedAt,
-    fieldUpdatedAt,
-  };
-}
-
-export function toRow(scope: RecordScope, record: LiveRecord, syncedAt: number): Row {
-  const { entity: _entity, deleted: _deleted, fields, ...metadata } = record;
-  return {
-    ...metadata,
-    ...convertLockboxCode(scope, record.id, fields, 'encrypt'),
-    ownerId: scope.ownerId,
-    syncedAt,
+    lockboxCode: scope.cipher[direction](fields.lockboxCode, `lockbox:${scope.ownerId}:${id}`),
   };
 }

@@ -1,27 +1,64 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import { and, eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { definePreparedQuery } from '../database/definePreparedQuery.js';
 import { ENTITY_NAMES } from './enums.js';
-import { isAnyOf } from './loadRecords.js';
-import { ENTITY_TABLES, type RecordScope, type Row, toRow } from './recordRows.js';
+import {
+  convertLockboxCode,
+  ENTITY_TABLES,
+  hasOwnerAndAnyId,
+  mapByEntity,
+  type RecordScope,
+} from './recordRows.js';
+import type { StoredRecord } from './records.js';
 import type { RecordRevision } from './RecordSet.js';
 import { tombstones } from './tables.js';
 
-/** Upserts any number of rows with one statement and one JSON parameter. */
-async function upsertRows(
-  scope: RecordScope,
-  table: PgTable,
-  keyNames: string[],
-  rows: Row[],
-): Promise<void> {
-  if (rows.length === 0) return;
+/** Returns a function that upserts any number of rows with one statement and one JSON parameter. */
+function defineUpsert(table: PgTable, keyColumns: PgColumn[]) {
   const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([, column]) => `"${column.name}"`).join(', ');
   const definitions = columns.map(([property, column]) => `"${property}" ${column.getSQLType()}`).join(', ');
-  const assignments = columns.map(([, column]) => `"${column.name}" = excluded."${column.name}"`).join(', ');
-  await scope.transaction.execute(sql`
-    insert into ${table} (${sql.raw(names)})
-    select * from json_to_recordset(${JSON.stringify(rows)}) as source (${sql.raw(definitions)})
-    on conflict (${sql.raw(keyNames.join(', '))}) do update set ${sql.raw(assignments)}`);
+  const assignments = columns.map(([property, column]) => [
+    property,
+    sql`excluded.${sql.identifier(column.name)}`,
+  ]);
+  const upsert = definePreparedQuery(`upsert_${getTableName(table)}`, (database) =>
+    database
+      .insert(table)
+      .select(
+        sql`select * from json_to_recordset(${sql.placeholder('rows')}) as source (${sql.raw(definitions)})`,
+      )
+      .onConflictDoUpdate({ target: keyColumns, set: Object.fromEntries(assignments) }),
+  );
+  return async ({ transaction }: RecordScope, rows: object[]) => {
+    if (rows.length > 0) await upsert(transaction, { rows: JSON.stringify(rows) });
+  };
+}
+
+const ENTITY_QUERIES = mapByEntity((entity) => {
+  const table = ENTITY_TABLES[entity];
+  return {
+    upsertRows: defineUpsert(table, [table.ownerId, table.id]),
+    deleteRows: definePreparedQuery(`delete_${entity}`, (database) =>
+      database.delete(table).where(hasOwnerAndAnyId(table, table.id)),
+    ),
+  };
+});
+
+const upsertTombstones = defineUpsert(tombstones, [tombstones.ownerId, tombstones.id, tombstones.entity]);
+
+const deleteTombstones = definePreparedQuery('delete_tombstones', (database) =>
+  database
+    .delete(tombstones)
+    .where(
+      and(hasOwnerAndAnyId(tombstones, tombstones.id), eq(tombstones.entity, sql.placeholder('entity'))),
+    ),
+);
+
+function toRow(scope: RecordScope, record: StoredRecord, syncedAt: number): object {
+  const { ownerId } = scope;
+  if (record.deleted) return { ownerId, syncedAt, ...record };
+  const { entity: _entity, deleted: _deleted, fields: _fields, ...metadata } = record;
+  return { ownerId, syncedAt, ...metadata, ...convertLockboxCode(scope, record, 'encrypt') };
 }
 
 /** Stores `revisions` with consecutive `synced_at` values that start at `firstSyncedAt`. */
@@ -31,39 +68,26 @@ export async function saveRecords(
   firstSyncedAt: number,
 ): Promise<void> {
   const { transaction, ownerId } = scope;
-  const tombstoneRows: Row[] = [];
+  const tombstoneRows: object[] = [];
   let syncedAt = firstSyncedAt;
 
   for (const entity of ENTITY_NAMES) {
-    const table = ENTITY_TABLES[entity];
-    const liveRows: Row[] = [];
+    const liveRows: object[] = [];
     const deletedIds: string[] = [];
     const restoredIds: string[] = [];
 
     for (const { before, after } of revisions) {
       if (after.entity !== entity) continue;
-      if (after.deleted) tombstoneRows.push({ ...after, ownerId, syncedAt });
-      else liveRows.push(toRow(scope, after, syncedAt));
+      (after.deleted ? tombstoneRows : liveRows).push(toRow(scope, after, syncedAt));
       if (after.deleted && before?.deleted === false) deletedIds.push(after.id);
       if (!after.deleted && before?.deleted) restoredIds.push(after.id);
       syncedAt += 1;
     }
 
-    await upsertRows(scope, table, ['owner_id', 'id'], liveRows);
-    if (deletedIds.length > 0) {
-      await transaction.delete(table).where(and(eq(table.ownerId, ownerId), isAnyOf(table.id, deletedIds)));
-    }
-    if (restoredIds.length > 0) {
-      await transaction
-        .delete(tombstones)
-        .where(
-          and(
-            eq(tombstones.ownerId, ownerId),
-            eq(tombstones.entity, entity),
-            isAnyOf(tombstones.id, restoredIds),
-          ),
-        );
-    }
+    const { upsertRows, deleteRows } = ENTITY_QUERIES[entity];
+    await upsertRows(scope, liveRows);
+    if (deletedIds.length > 0) await deleteRows(transaction, { ownerId, ids: deletedIds });
+    if (restoredIds.length > 0) await deleteTombstones(transaction, { ownerId, entity, ids: restoredIds });
   }
-  await upsertRows(scope, tombstones, ['owner_id', 'id', 'entity'], tombstoneRows);
+  await upsertTombstones(scope, tombstoneRows);
 }
