@@ -1,5 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { showErrorToast } from '../components/toast/toast';
 import { useServices } from './useServices';
 
 const REVEAL_SECONDS = 30;
@@ -7,6 +8,7 @@ const REVEAL_SECONDS = 30;
 /** Reveals a lockbox code after the unlock check. It hides after 30 seconds, on leaving the screen and in the background. */
 export function useLockboxGuard() {
   const { deviceLock, lifecycle, screenWake } = useServices();
+  const navigation = useNavigation();
   const [secondsLeft, setSecondsLeft] = useState(0);
   const isRevealed = secondsLeft > 0;
   const hide = useCallback(() => setSecondsLeft(0), []);
@@ -30,8 +32,13 @@ export function useLockboxGuard() {
   const restartTimer = () => setSecondsLeft(REVEAL_SECONDS);
 
   async function reveal() {
-    const isUnlocked = await deviceLock.requestUnlock('Unlock to show the lockbox code').catch(() => false);
-    if (isUnlocked) restartTimer();
+    try {
+      const isUnlocked = await deviceLock.requestUnlock('Unlock to show the lockbox code');
+      // A notification can open another screen while the prompt is showing.
+      if (isUnlocked && navigation.isFocused()) restartTimer();
+    } catch {
+      showErrorToast("Couldn't run the unlock check. Try again.");
+    }
   }
 
   return { isRevealed, secondsLeft, restartTimer, toggle: () => (isRevealed ? hide() : void reveal()) };

@@ -1,5 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { type ComponentType, useState } from 'react';
+import { type ComponentType, memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { CATEGORY_LABELS } from '../../features/gear/categories';
 import { listChecklistKeys } from '../../features/packing/checklist';
@@ -34,13 +34,15 @@ const CategoryTitle = ({ category, listItems, isComplete }: ItemSource & { categ
 
 type RowProps = { itemId: string; Row: ComponentType<{ item: ShootItem }> };
 
-const ChecklistRow = ({ itemId, Row }: RowProps) => {
+const ChecklistRow = memo(function ChecklistRow({ itemId, Row }: RowProps) {
   const item = useRecords((records) => records.get('shootItem', itemId));
   return item ? <Row item={item} /> : null;
-};
+});
+
+type Props = ItemSource & Pick<RowProps, 'Row'> & { footer?: ReactElement };
 
 /** A shoot's items by category. Each row and title subscribes alone, so a toggle renders only those. */
-export const Checklist = ({ Row, ...source }: ItemSource & Pick<RowProps, 'Row'>) => {
+export const Checklist = ({ Row, footer, ...source }: Props) => {
   const [filter, setFilter] = useState<'all' | 'remaining'>('all');
   const hasFilter = useRecords((records) => source.listItems(records).length >= FILTER_MIN_ITEM_COUNT);
   const isFiltered = hasFilter && filter === 'remaining';
@@ -69,7 +71,10 @@ export const Checklist = ({ Row, ...source }: ItemSource & Pick<RowProps, 'Row'>
         />
       ) : (
         <RecordList
+          // A new list starts at the top, where the other filter's scroll offset would hide rows.
+          key={filter}
           data={keys}
+          ListFooterComponent={footer}
           keyExtractor={(key) => key}
           getItemType={(key) => (isCategory(key) ? 'title' : 'item')}
           renderItem={({ item: key }) =>

@@ -1,6 +1,6 @@
 import { Canvas, Group, Rect } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import {
   Easing,
   type SharedValue,
@@ -14,40 +14,46 @@ import { useTheme } from '../../theme/theme';
 const PIECE_COUNT = 64;
 const FALL_DURATION_MS = 1_800;
 const COLOR_TOKENS = ['foreground', 'warning', 'foreground', 'muted'] as const;
+const BOTTOM_MARGIN = 16;
 
-/** Where a piece comes to rest. */
-type Piece = { x: number; y: number; size: number; rotation: number; color: string };
+/** A piece at rest. `x` and `y` are fractions of the band's width and height. */
+type Piece = { x: number; y: number; size: number; rotation: number; token: (typeof COLOR_TOKENS)[number] };
 
-const FallingPiece = ({ piece, progress }: { piece: Piece; progress: SharedValue<number> }) => {
+const createPieces = (): Piece[] =>
+  Array.from({ length: PIECE_COUNT }, (_, index) => ({
+    x: Math.random(),
+    y: Math.random() ** 1.5,
+    size: 5 + Math.random() * 7,
+    rotation: (Math.random() - 0.5) * 24,
+    token: COLOR_TOKENS[index % COLOR_TOKENS.length] ?? 'foreground',
+  }));
+
+type PieceProps = { piece: Piece; band: LayoutRectangle; color: string; progress: SharedValue<number> };
+
+const FallingPiece = ({ piece, band, color, progress }: PieceProps) => {
+  const x = piece.x * band.width;
+  const y = piece.y * (band.height - BOTTOM_MARGIN);
   const transform = useDerivedValue(() => {
     const remaining = 1 - progress.value;
     return [
-      { translateX: piece.x + Math.sin(remaining * piece.rotation) * 24 },
-      { translateY: piece.y - remaining * (piece.y * 1.6 + 20) },
+      { translateX: x + Math.sin(remaining * piece.rotation) * 24 },
+      { translateY: y - remaining * (y * 1.6 + 20) },
       { rotate: piece.rotation * progress.value },
     ];
   });
   return (
     <Group transform={transform}>
-      <Rect x={0} y={0} width={piece.size} height={piece.size * 0.7} color={piece.color} />
+      <Rect x={0} y={0} width={piece.size} height={piece.size * 0.7} color={color} />
     </Group>
   );
 };
 
-/** Falls once and comes to rest in a band of `height` at the top. With Reduce Motion it starts at rest. */
-export const Confetti = ({ height }: { height: number }) => {
+/** Falls once and comes to rest in a band that takes its parent's free height. With Reduce Motion it starts at rest. */
+export const Confetti = () => {
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
   const progress = useSharedValue(useReducedMotion() ? 1 : 0);
-  const [pieces] = useState(() =>
-    Array.from({ length: PIECE_COUNT }, (_, index) => ({
-      x: Math.random() * width,
-      y: Math.random() ** 1.5 * (height - 16),
-      size: 5 + Math.random() * 7,
-      rotation: (Math.random() - 0.5) * 24,
-      color: colors[COLOR_TOKENS[index % COLOR_TOKENS.length] ?? 'foreground'],
-    })),
-  );
+  const [pieces] = useState(createPieces);
+  const [band, setBand] = useState<LayoutRectangle>();
 
   useEffect(
     () => progress.set(withTiming(1, { duration: FALL_DURATION_MS, easing: Easing.out(Easing.cubic) })),
@@ -55,12 +61,25 @@ export const Confetti = ({ height }: { height: number }) => {
   );
 
   return (
-    <View aria-hidden className="pointer-events-none -mx-4" style={{ height }}>
-      <Canvas style={StyleSheet.absoluteFill}>
-        {pieces.map((piece, index) => (
-          <FallingPiece key={index} piece={piece} progress={progress} />
-        ))}
-      </Canvas>
+    <View
+      aria-hidden
+      testID="confetti"
+      className="pointer-events-none -mx-4 max-h-[300px] min-h-16 grow"
+      onLayout={(event) => setBand(event.nativeEvent.layout)}
+    >
+      {band && (
+        <Canvas style={StyleSheet.absoluteFill}>
+          {pieces.map((piece, index) => (
+            <FallingPiece
+              key={index}
+              piece={piece}
+              band={band}
+              color={colors[piece.token]}
+              progress={progress}
+            />
+          ))}
+        </Canvas>
+      )}
     </View>
   );
 };

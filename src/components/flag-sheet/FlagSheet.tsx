@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { FlagEvent } from '../../features/records/types';
 import { flagNoteSchema } from '../../validation/fields';
 import { Button } from '../button/Button';
@@ -19,6 +19,8 @@ type Props = {
   /** The number of units that can be flagged. Above one, the sheet asks how many. */
   totalCount?: number;
   initialDraft?: FlagDraft;
+  /** A button under the one that saves. */
+  secondaryAction?: ReactNode;
   /** Returns whether the flag was saved. If it was not, the sheet stays open. */
   onSave(draft: FlagDraft): boolean;
   onClose(): void;
@@ -28,6 +30,7 @@ export const FlagSheet = ({
   itemName,
   totalCount = 1,
   initialDraft = { kind: 'missing', note: null, count: 1 },
+  secondaryAction,
   onSave,
   onClose,
 }: Props) => {
@@ -47,7 +50,12 @@ export const FlagSheet = ({
     <Sheet
       title={itemName}
       isDirty={noteText !== (initialDraft.note ?? '')}
-      actions={<Button label={`Flag as ${kind}`} variant="primary" onPress={save} />}
+      actions={
+        <>
+          <Button label={`Flag as ${kind}`} variant="primary" onPress={save} />
+          {secondaryAction}
+        </>
+      }
       onClose={onClose}
     >
       <OptionGroup
@@ -71,7 +79,10 @@ export const FlagSheet = ({
         label="Note (optional)"
         value={noteText}
         error={error}
-        onChangeText={setNoteText}
+        onChangeText={(text) => {
+          setNoteText(text);
+          setError(undefined);
+        }}
       />
     </Sheet>
   );

@@ -1,12 +1,18 @@
 import { findSerialSuffix } from '../../features/packing/checklist';
-import { describeSerialSuffix, describeVerification } from '../../features/packing/describeItem';
+import {
+  describeFlagCount,
+  describePartialCount,
+  describeSerialSuffix,
+  describeVerification,
+} from '../../features/packing/describeItem';
 import type { ShootItem } from '../../features/records/types';
 import { appendQuantity, joinDetails } from '../../features/text/text';
 import { getWrapFlag } from '../../features/wrap/wrapProgress';
 import { useRecords } from '../../hooks/useRecords';
 import { Badge } from '../badge/Badge';
 import { CategoryIcon } from '../category-icon/CategoryIcon';
-import { FLAG_TONES, FlagBadge } from '../flag-badge/FlagBadge';
+import { FLAG_TONES } from '../flag-badge/FlagBadge';
+import { FlagKindBadge } from '../flag-kind-badge/FlagKindBadge';
 import { ListRow } from '../list-row/ListRow';
 
 function describeOutcome(item: ShootItem): string {
@@ -18,19 +24,19 @@ function describeOutcome(item: ShootItem): string {
 export const ItemOutcomeRow = ({ item }: { item: ShootItem }) => {
   const serialSuffix = useRecords((records) => findSerialSuffix(records, item));
   const flag = getWrapFlag(item);
-  const isShort = item.packedCount > 0 && !item.packed;
   return (
     <ListRow
       title={appendQuantity(item.nameSnapshot, item.quantity)}
       detail={joinDetails(
+        describeFlagCount(flag),
         item.wrapNote,
-        isShort && `${item.packedCount} of ${item.quantity} packed`,
+        describePartialCount(item),
         describeVerification(item),
         describeSerialSuffix(serialSuffix),
       )}
       detailTone={flag ? FLAG_TONES[flag.kind] : 'muted'}
       leading={<CategoryIcon category={item.categorySnapshot} />}
-      trailing={flag ? <FlagBadge flag={flag} /> : <Badge label={describeOutcome(item)} />}
+      trailing={flag ? <FlagKindBadge kind={flag.kind} /> : <Badge label={describeOutcome(item)} />}
     />
   );
 };

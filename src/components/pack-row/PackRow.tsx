@@ -1,63 +1,49 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { formatFlagLabel } from '../../features/gear/gearStatus';
-import { findSerialSuffix } from '../../features/packing/checklist';
-import { describeSerialSuffix, describeVerification } from '../../features/packing/describeItem';
-import { needsVerification, packItem, unpackItem } from '../../features/packing/packingChanges';
+import { Pressable, View } from 'react-native';
+import { isPartlyPacked, needsVerification } from '../../features/packing/packingChanges';
 import type { ShootItem } from '../../features/records/types';
-import { joinDetails } from '../../features/text/text';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCommit } from '../../hooks/useCommit';
-import { useGearFlag } from '../../hooks/useGearFlag';
-import { useRecords } from '../../hooks/useRecords';
-import { useServices } from '../../hooks/useServices';
+import { appendQuantity } from '../../features/text/text';
 import { AppText } from '../app-text/AppText';
-import { CheckMark } from '../check-mark/CheckMark';
-import { FLAG_TONES, FlagBadge } from '../flag-badge/FlagBadge';
+import { useOpenItemSheet } from '../checklist/ItemSheetHost';
+import { FlagKindBadge } from '../flag-kind-badge/FlagKindBadge';
 import { Icon } from '../icon/Icon';
 import { ListRow } from '../list-row/ListRow';
+import { PackMark } from './PackMark';
+import { usePackRow } from './usePackRow';
 
-/** An item on Pack or at the gate. A tap packs or unpacks it, through Verify if it is high-value. */
+const CountButton = ({ item }: { item: ShootItem }) => {
+  const openItemSheet = useOpenItemSheet();
+  const isPartial = isPartlyPacked(item);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Count ${item.nameSnapshot}, ${item.packedCount} of ${item.quantity} packed`}
+      className="min-h-12 min-w-12 justify-center self-stretch pl-2 active:opacity-50"
+      onPress={() => openItemSheet(item.id)}
+    >
+      <View className={`min-w-11 border-2 px-1.5 py-0.5 ${isPartial ? 'border-warning' : 'border-outline'}`}>
+        <AppText variant="heading" tone={isPartial ? 'warning' : 'foreground'} className="text-center">
+          {isPartial ? `${item.packedCount}/${item.quantity}` : `x${item.quantity}`}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+};
+
+/** An item on Pack. A line of several units has a button that sets how many are packed, once it needs no verification. */
 export const PackRow = ({ item }: { item: ShootItem }) => {
-  const navigation = useAppNavigation();
-  const commit = useCommit();
-  const { haptics } = useServices();
-  const serialSuffix = useRecords((records) => findSerialSuffix(records, item));
-  const { flag, flagText } = useGearFlag(item.gearId);
+  const { rowProps, flag } = usePackRow(item);
   const isUnverified = needsVerification(item);
-
-  function toggle() {
-    if (!item.packed && isUnverified) navigation.navigate('Verify', { shootItemId: item.id });
-    else if (commit((records) => (item.packed ? unpackItem(records, item.id) : packItem(records, item.id))))
-      haptics.play('tap');
-  }
-
+  const hasCountButton = item.quantity > 1 && !isUnverified;
+  const verificationIcon = item.highValue && <Icon source={isUnverified ? ScanLine : ShieldCheck} />;
   return (
     <ListRow
-      role="checkbox"
-      isChecked={item.packed}
-      title={item.nameSnapshot}
-      titleTone={item.packed ? 'muted' : 'foreground'}
-      detail={joinDetails(
-        flagText,
-        isUnverified ? 'High-value · photo needed' : describeVerification(item),
-        !item.required && 'Optional',
-        describeSerialSuffix(serialSuffix),
-      )}
-      detailTone={flag ? FLAG_TONES[flag.kind] : 'muted'}
-      statusLabel={joinDetails(
-        item.quantity > 1 && `quantity ${item.quantity}`,
-        flag && formatFlagLabel(flag),
-      )}
-      leading={<CheckMark isChecked={item.packed} />}
-      trailing={
-        <>
-          {flag && <FlagBadge flag={flag} />}
-          {item.quantity > 1 && <AppText variant="heading">x{item.quantity}</AppText>}
-          {item.highValue && !flag && <Icon source={isUnverified ? ScanLine : ShieldCheck} />}
-        </>
-      }
-      onPress={toggle}
+      {...rowProps}
+      title={hasCountButton ? item.nameSnapshot : appendQuantity(item.nameSnapshot, item.quantity)}
+      leading={<PackMark item={item} />}
+      trailing={flag ? <FlagKindBadge kind={flag.kind} /> : verificationIcon}
+      action={hasCountButton && <CountButton item={item} />}
     />
   );
 };

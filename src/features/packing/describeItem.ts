@@ -1,4 +1,7 @@
-import type { ShootItem } from '../records/types';
+import { formatFlagLabel } from '../gear/gearStatus';
+import type { FlagEvent, ShootItem } from '../records/types';
+import { isFlaggedAtWrap } from '../wrap/wrapProgress';
+import { isPartlyPacked, isVerified } from './packingChanges';
 
 /** How a high-value item was checked, in the user's words. */
 export function describeVerification({
@@ -13,3 +16,20 @@ export function describeVerification({
 
 export const describeSerialSuffix = (suffix: string | undefined): string | undefined =>
   suffix && `serial ends ${suffix}`;
+
+export const describePartialCount = (item: ShootItem): string | undefined =>
+  isPartlyPacked(item) ? `${item.packedCount} of ${item.quantity} packed` : undefined;
+
+/** "1 of 4 missing". A flag on a single unit needs no count. */
+export const describeFlagCount = (
+  flag: Pick<FlagEvent, 'kind' | 'count' | 'totalCount'> | undefined,
+): string | undefined => (flag && flag.totalCount > 1 ? formatFlagLabel(flag) : undefined);
+
+/** What `unpackItem` would discard that one more tap cannot restore, if anything. */
+export function describeUnpackLoss(item: ShootItem): string | undefined {
+  const sentences = [
+    isVerified(item) && "You'll need to verify it again to pack it.",
+    isFlaggedAtWrap(item) && `Its ${item.wrapResult} flag from this wrap is removed.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || undefined;
+}

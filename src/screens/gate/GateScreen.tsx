@@ -7,21 +7,25 @@ import { View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
 import { Button } from '../../components/button/Button';
 import { useConfirm } from '../../components/confirm-dialog/ConfirmProvider';
-import { PackRow } from '../../components/pack-row/PackRow';
+import { ReadinessNotices } from '../../components/readiness-notices/ReadinessNotices';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
-import { type ShootScreenProps, withShoot } from '../../components/screen/withShoot';
+import type { ShootScreenProps } from '../../components/screen/withShoot';
 import { SectionTitle } from '../../components/section-title/SectionTitle';
 import { Verdict } from '../../components/verdict/Verdict';
+import { withOpenShoot } from '../../components/with-open-shoot/withOpenShoot';
 import { sortShootItems } from '../../features/packing/checklist';
 import { leaveForShoot, listBlockingItems } from '../../features/packing/packingChanges';
+import type { ShootItem } from '../../features/records/types';
 import { hasReachedState, listShootItems } from '../../features/shoots/shootState';
 import { formatCount } from '../../features/text/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommit } from '../../hooks/useCommit';
+import { useFastPolling } from '../../hooks/useFastPolling';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { openShootScreen } from '../../navigation/openShootScreen';
+import { GateRow } from './GateRow';
 
 const GateVerdict = ({ itemCount, blockingCount }: { itemCount: number; blockingCount: number }) => {
   if (itemCount === 0)
@@ -46,19 +50,26 @@ const GateVerdict = ({ itemCount, blockingCount }: { itemCount: number; blocking
   return <Verdict icon={TriangleAlert} tone="warning" title="Hold on" message={message} />;
 };
 
+/** The blocking items, and those that blocked earlier: a row that disappeared would move the next one under the finger. */
+function useListedItems(items: readonly ShootItem[]): ShootItem[] {
+  const [listedIds, setListedIds] = useState<string[]>([]);
+  const newIds = listBlockingItems(items)
+    .map((item) => item.id)
+    .filter((id) => !listedIds.includes(id));
+  if (newIds.length > 0) setListedIds([...listedIds, ...newIds]);
+  return sortShootItems(items.filter((item) => listedIds.includes(item.id)));
+}
+
 const Gate = ({ shoot }: ShootScreenProps) => {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const commit = useCommit();
   const confirm = useConfirm();
   const { haptics } = useServices();
+  useFastPolling();
   const items = useRecords((records) => listShootItems(records, shoot.id));
   const blockingItems = listBlockingItems(items);
-  // An item that is packed here keeps its row, so that the next one does not move under the finger.
-  const [initiallyBlockingIds] = useState(() => new Set(blockingItems.map((item) => item.id)));
-  const listedItems = items.filter(
-    (item) => initiallyBlockingIds.has(item.id) || blockingItems.includes(item),
-  );
+  const listedItems = useListedItems(items);
   const optionalCount = items.filter((item) => !item.required && !item.packed).length;
   const isBlocked = blockingItems.length > 0;
   const shouldPass = isFocused && items.length > 0 && !isBlocked && !hasReachedState(shoot, 'on_site');
@@ -108,8 +119,8 @@ const Gate = ({ shoot }: ShootScreenProps) => {
         {listedItems.length > 0 && (
           <View>
             <SectionTitle title={isBlocked ? 'Still to pack' : 'Packed just now'} />
-            {sortShootItems(listedItems).map((item) => (
-              <PackRow key={item.id} item={item} />
+            {listedItems.map((item) => (
+              <GateRow key={item.id} item={item} />
             ))}
           </View>
         )}
@@ -119,9 +130,10 @@ const Gate = ({ shoot }: ShootScreenProps) => {
             unpacked.
           </AppText>
         )}
+        <ReadinessNotices shoot={shoot} />
       </ScrollContent>
     </Screen>
   );
 };
 
-export const GateScreen = withShoot(Gate);
+export const GateScreen = withOpenShoot(Gate);

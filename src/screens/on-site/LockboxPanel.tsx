@@ -16,8 +16,12 @@ import { useCommit } from '../../hooks/useCommit';
 import { useLockboxGuard } from '../../hooks/useLockboxGuard';
 import { lockboxCodeSchema } from '../../validation/shootSchema';
 
+/** The longest code that fits one line of the large type on a 320 pt screen. */
+const MAX_LARGE_CODE_LENGTH = 8;
+
 const GuardedCode = ({ code }: { code: string }) => {
   const { isRevealed, secondsLeft, toggle } = useLockboxGuard();
+  const isShort = code.length <= MAX_LARGE_CODE_LENGTH;
   return (
     <Pressable
       role="button"
@@ -30,9 +34,14 @@ const GuardedCode = ({ code }: { code: string }) => {
           Lockbox code
         </AppText>
         {isRevealed ? (
-          <AppText variant="codeLarge" className="max-w-full text-center tracking-[6px]">
-            {code}
-          </AppText>
+          <View className="min-h-[52px] max-w-full justify-center">
+            <AppText
+              variant={isShort ? 'codeLarge' : 'code'}
+              className={`text-center ${isShort ? 'tracking-[6px]' : ''}`}
+            >
+              {code}
+            </AppText>
+          </View>
         ) : (
           <MaskedCode isLarge />
         )}
@@ -53,7 +62,9 @@ export const LockboxPanel = ({ shoot }: { shoot: Shoot }) => {
       {shoot.lockboxCode ? (
         <GuardedCode code={shoot.lockboxCode} />
       ) : (
-        <Button label="Add lockbox code" icon={Plus} onPress={() => setIsAdding(true)} />
+        shoot.state !== 'done' && (
+          <Button label="Add lockbox code" icon={Plus} onPress={() => setIsAdding(true)} />
+        )
       )}
       {isAdding && (
         <TextSheet

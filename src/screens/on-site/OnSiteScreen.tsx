@@ -1,13 +1,17 @@
+import { isSameDay } from 'date-fns';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
 import { Button } from '../../components/button/Button';
 import { IconButton } from '../../components/icon-button/IconButton';
+import { Notice } from '../../components/notice/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { type ShootScreenProps, withShoot } from '../../components/screen/withShoot';
 import { ShootNotes } from '../../components/shoot-notes/ShootNotes';
+import { WrapResultButton } from '../../components/with-open-shoot/WrapResultButton';
 import { startWrap } from '../../features/wrap/wrapChanges';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommit } from '../../hooks/useCommit';
@@ -49,6 +53,7 @@ const OnSite = ({ shoot }: ShootScreenProps) => {
   const commit = useCommit();
   const { dates } = useServices();
   const now = useNow();
+  const formatTimes = isSameDay(shoot.start, now) ? dates.formatTimeRange : dates.formatDayAndTimeRange;
 
   function openWrap() {
     if (commit((records) => startWrap(records, shoot.id))) openShootScreen(navigation, 'Wrap', shoot.id);
@@ -60,7 +65,9 @@ const OnSite = ({ shoot }: ShootScreenProps) => {
       backButton="close"
       headerAction={<DaylightButton />}
       actions={
-        shoot.state !== 'done' && (
+        shoot.state === 'done' ? (
+          <WrapResultButton shootId={shoot.id} />
+        ) : (
           <Button
             label={shoot.state === 'wrapping' ? 'Continue wrap' : 'Start wrap'}
             variant="primary"
@@ -70,10 +77,17 @@ const OnSite = ({ shoot }: ShootScreenProps) => {
       }
     >
       <ScrollContent className="gap-3">
+        {shoot.state === 'done' && (
+          <Notice
+            icon={CircleCheck}
+            tone="foreground"
+            message="This shoot is finished. Only its notes can change."
+          />
+        )}
         <View className="gap-1">
           <AppText variant="title">{shoot.title}</AppText>
           <AppText variant="heading" tone="muted">
-            {dates.formatDayAndTimeRange(shoot.start, shoot.end, now)}
+            {formatTimes(shoot.start, shoot.end, now)}
           </AppText>
         </View>
         <AddressSection address={shoot.address} />

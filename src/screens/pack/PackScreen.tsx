@@ -1,17 +1,20 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { Button } from '../../components/button/Button';
 import { Checklist } from '../../components/checklist/Checklist';
+import { ItemSheetHost } from '../../components/checklist/ItemSheetHost';
 import { EmptyView } from '../../components/empty-view/EmptyView';
 import { IconButton } from '../../components/icon-button/IconButton';
 import { PackRow } from '../../components/pack-row/PackRow';
 import { ProgressHeader } from '../../components/progress-header/ProgressHeader';
 import { Screen } from '../../components/screen/Screen';
-import { type ShootScreenProps, withShoot } from '../../components/screen/withShoot';
+import type { ShootScreenProps } from '../../components/screen/withShoot';
+import { withOpenShoot } from '../../components/with-open-shoot/withOpenShoot';
 import { getPackProgress } from '../../features/packing/packingChanges';
 import { hasReachedState, listShootItems } from '../../features/shoots/shootState';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFastPolling } from '../../hooks/useFastPolling';
 import { useRecords } from '../../hooks/useRecords';
+import { PackCountSheet } from './PackCountSheet';
 
 const PackProgress = ({ shoot }: ShootScreenProps) => {
   const { packedCount, totalCount, blockingCount } = useRecords((records) =>
@@ -38,9 +41,7 @@ const Pack = ({ shoot }: ShootScreenProps) => {
   return (
     <Screen
       title="Pack"
-      headerAction={
-        shoot.state !== 'done' && <IconButton icon={ListPlus} label="Edit this list" onPress={openEditor} />
-      }
+      headerAction={<IconButton icon={ListPlus} label="Edit this list" onPress={openEditor} />}
       actions={
         hasReachedState(shoot, 'on_site') ? (
           <Button label="Done" variant="primary" onPress={navigation.goBack} />
@@ -62,17 +63,17 @@ const Pack = ({ shoot }: ShootScreenProps) => {
           <Button label="Add a kit" variant="primary" onPress={openEditor} />
         </EmptyView>
       ) : (
-        <>
+        <ItemSheetHost ItemSheet={PackCountSheet}>
           <PackProgress shoot={shoot} />
           <Checklist
             listItems={(records) => listShootItems(records, shoot.id)}
             isComplete={(item) => item.packed}
             Row={PackRow}
           />
-        </>
+        </ItemSheetHost>
       )}
     </Screen>
   );
 };
 
-export const PackScreen = withShoot(Pack);
+export const PackScreen = withOpenShoot(Pack);

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
 import { Confetti } from '../../components/confetti/Confetti';
 import { ScrollContent } from '../../components/screen/ScrollContent';
@@ -8,13 +8,9 @@ import { useAccountState } from '../../hooks/useAccount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 
-const CONTENT_HEIGHT = 560;
-const MIN_CONFETTI_HEIGHT = 80;
-
 export const Celebration = ({ itemCount }: { itemCount: number }) => {
   const { haptics } = useServices();
   const cleanRunCount = useAccountState((state) => state.cleanRunCount);
-  const confettiHeight = Math.max(useWindowDimensions().height - CONTENT_HEIGHT, MIN_CONFETTI_HEIGHT);
   const message =
     itemCount === 1 ? 'Your item is back in the bag.' : `All ${itemCount} items are back in the bag.`;
   useAnnouncement(`Clean run. ${message}`);
@@ -22,7 +18,7 @@ export const Celebration = ({ itemCount }: { itemCount: number }) => {
 
   return (
     <ScrollContent>
-      <Confetti height={confettiHeight} />
+      <Confetti />
       <View className="items-center gap-2">
         <AppText role="heading" variant="figure" className="uppercase">
           Clean run

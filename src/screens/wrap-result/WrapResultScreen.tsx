@@ -5,6 +5,7 @@ import { listShootItems } from '../../features/shoots/shootState';
 import { listWrappedItems } from '../../features/wrap/wrapProgress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecords } from '../../hooks/useRecords';
+import { CarryOverOffers } from './CarryOverOffers';
 import { Celebration } from './Celebration';
 import { FlagSummary } from './FlagSummary';
 
@@ -12,7 +13,14 @@ const WrapResult = ({ shoot }: ShootScreenProps) => {
   const navigation = useAppNavigation();
   const items = useRecords((records) => listShootItems(records, shoot.id));
   return (
-    <Screen actions={<Button label="Done" variant="primary" onPress={navigation.popToTop} />}>
+    <Screen
+      actions={
+        <>
+          <CarryOverOffers shoot={shoot} />
+          <Button label="Done" variant="primary" onPress={navigation.popToTop} />
+        </>
+      }
+    >
       {shoot.isCleanRun ? (
         <Celebration itemCount={listWrappedItems(items).length} />
       ) : (

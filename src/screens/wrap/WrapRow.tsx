@@ -1,13 +1,12 @@
-import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
-import { createContext, useContext } from 'react';
 import { CheckMark } from '../../components/check-mark/CheckMark';
-import { FLAG_TONES, FlagBadge } from '../../components/flag-badge/FlagBadge';
+import { useOpenItemSheet } from '../../components/checklist/ItemSheetHost';
+import { FLAG_TONES } from '../../components/flag-badge/FlagBadge';
+import { FlagKindBadge } from '../../components/flag-kind-badge/FlagKindBadge';
 import { IconButton } from '../../components/icon-button/IconButton';
 import { ListRow } from '../../components/list-row/ListRow';
-import { formatFlagLabel } from '../../features/gear/gearStatus';
 import { findSerialSuffix } from '../../features/packing/checklist';
-import { describeSerialSuffix } from '../../features/packing/describeItem';
+import { describeFlagCount, describeSerialSuffix } from '../../features/packing/describeItem';
 import type { ShootItem } from '../../features/records/types';
 import { appendQuantity, joinDetails } from '../../features/text/text';
 import { markReturned, resetWrapResult } from '../../features/wrap/wrapChanges';
@@ -16,45 +15,50 @@ import { useCommit } from '../../hooks/useCommit';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 
-/** Opens the screen's flag sheet. A row cannot hold the sheet, because the list recycles rows. */
-export const OpenFlagSheetContext = createContext<(item: ShootItem) => void>(() => undefined);
-
+/** A tap marks the item returned, or pending again. On a flagged item it opens the flag, so that a stray tap loses no note. */
 export const WrapRow = ({ item }: { item: ShootItem }) => {
   const commit = useCommit();
   const { haptics } = useServices();
-  const openFlagSheet = useContext(OpenFlagSheetContext);
-  const serialSuffix = useRecords((records) => findSerialSuffix(records, item));
+  const openItemSheet = useOpenItemSheet();
+  const serialText = useRecords((records) => describeSerialSuffix(findSerialSuffix(records, item)));
+  const title = appendQuantity(item.nameSnapshot, item.packedCount);
   const flag = getWrapFlag(item);
   const isReturned = item.wrapResult === 'returned';
-  const flagTone = flag && FLAG_TONES[flag.kind];
+  const openFlagSheet = () => openItemSheet(item.id);
 
   function toggle() {
-    if (
-      commit((records) => (isReturned ? resetWrapResult(records, item.id) : markReturned(records, item.id)))
-    )
-      haptics.play('tap');
+    const setResult = isReturned ? resetWrapResult : markReturned;
+    if (commit((records) => setResult(records, item.id))) haptics.play('tap');
   }
+
+  if (flag)
+    return (
+      <ListRow
+        title={title}
+        detail={joinDetails(describeFlagCount(flag), item.wrapNote, serialText)}
+        detailTone={FLAG_TONES[flag.kind]}
+        statusLabel={flag.kind}
+        leading={<CheckMark isChecked icon={Flag} tone={FLAG_TONES[flag.kind]} />}
+        trailing={<FlagKindBadge kind={flag.kind} />}
+        onPress={openFlagSheet}
+      />
+    );
 
   return (
     <ListRow
       role="checkbox"
       isChecked={isReturned}
-      title={appendQuantity(item.nameSnapshot, item.packedCount)}
+      title={title}
       titleTone={isReturned ? 'muted' : 'foreground'}
-      detail={joinDetails(isReturned && 'Returned', item.wrapNote, describeSerialSuffix(serialSuffix))}
-      detailTone={flagTone}
-      statusLabel={flag && formatFlagLabel(flag)}
-      leading={
-        <CheckMark isChecked={item.wrapResult !== 'pending'} icon={flag ? Flag : Check} tone={flagTone} />
-      }
-      trailing={flag && <FlagBadge flag={flag} />}
+      detail={joinDetails(isReturned && 'Returned', serialText)}
+      leading={<CheckMark isChecked={isReturned} />}
       action={
         <IconButton
           icon={Flag}
-          label={`Flag ${item.nameSnapshot}`}
-          tone={flagTone ?? 'muted'}
+          label={[`Flag ${item.nameSnapshot}`, serialText].filter(Boolean).join(', ')}
+          tone="muted"
           className="-mr-3"
-          onPress={() => openFlagSheet(item)}
+          onPress={openFlagSheet}
         />
       }
       onPress={toggle}

@@ -1,24 +1,25 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState } from 'react';
 import { Button } from '../../components/button/Button';
 import { Checklist } from '../../components/checklist/Checklist';
+import { ItemSheetHost } from '../../components/checklist/ItemSheetHost';
 import { EmptyView } from '../../components/empty-view/EmptyView';
-import { FlagSheet } from '../../components/flag-sheet/FlagSheet';
 import { IconButton } from '../../components/icon-button/IconButton';
 import { ProgressHeader } from '../../components/progress-header/ProgressHeader';
 import { Screen } from '../../components/screen/Screen';
-import { type ShootScreenProps, withShoot } from '../../components/screen/withShoot';
-import type { RecordReader, ShootItem } from '../../features/records/types';
+import type { ShootScreenProps } from '../../components/screen/withShoot';
+import { withOpenShoot } from '../../components/with-open-shoot/withOpenShoot';
+import type { RecordReader } from '../../features/records/types';
 import { listShootItems } from '../../features/shoots/shootState';
-import { finishWrap, flagAtWrap } from '../../features/wrap/wrapChanges';
-import { getWrapFlag, getWrapProgress, listWrappedItems } from '../../features/wrap/wrapProgress';
+import { finishWrap } from '../../features/wrap/wrapChanges';
+import { getWrapProgress, listWrappedItems } from '../../features/wrap/wrapProgress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommit } from '../../hooks/useCommit';
 import { useFastPolling } from '../../hooks/useFastPolling';
 import { useRecords } from '../../hooks/useRecords';
-import { useServices } from '../../hooks/useServices';
 import { openShootScreen } from '../../navigation/openShootScreen';
-import { OpenFlagSheetContext, WrapRow } from './WrapRow';
+import { MarkRestButton } from './MarkRestButton';
+import { WrapFlagSheet } from './WrapFlagSheet';
+import { WrapRow } from './WrapRow';
 
 const useWrapProgress = (shootId: string) =>
   useRecords((records) => getWrapProgress(listShootItems(records, shootId)));
@@ -46,7 +47,7 @@ const FinishButton = ({ shoot }: ShootScreenProps) => {
       openShootScreen(navigation, 'WrapResult', shoot.id);
   }
 
-  const isBlocked = pendingCount > 0 && shoot.state !== 'done';
+  const isBlocked = pendingCount > 0;
   return (
     <Button
       label={isBlocked ? `Finish · ${pendingCount} left` : 'Finish'}
@@ -57,26 +58,8 @@ const FinishButton = ({ shoot }: ShootScreenProps) => {
   );
 };
 
-const WrapFlagSheet = ({ item, onClose }: { item: ShootItem; onClose(): void }) => {
-  const commit = useCommit();
-  const { getTime } = useServices();
-  const flag = getWrapFlag(item);
-  return (
-    <FlagSheet
-      itemName={item.nameSnapshot}
-      totalCount={item.packedCount}
-      initialDraft={flag && { ...flag, note: item.wrapNote }}
-      onSave={(draft) =>
-        commit((records) => flagAtWrap(records, item.id, { ...draft, at: new Date(getTime()).toISOString() }))
-      }
-      onClose={onClose}
-    />
-  );
-};
-
 const Wrap = ({ shoot }: ShootScreenProps) => {
   const navigation = useAppNavigation();
-  const [flaggingItem, setFlaggingItem] = useState<ShootItem>();
   const listItems = (records: RecordReader) => listWrappedItems(listShootItems(records, shoot.id));
   const isEmpty = useRecords((records) => listItems(records).length === 0);
   useFastPolling();
@@ -102,18 +85,18 @@ const Wrap = ({ shoot }: ShootScreenProps) => {
           <Button label="Open pack list" onPress={() => navigation.navigate('Pack', { shootId: shoot.id })} />
         </EmptyView>
       ) : (
-        <OpenFlagSheetContext value={setFlaggingItem}>
+        <ItemSheetHost ItemSheet={WrapFlagSheet}>
           <WrapProgress shoot={shoot} />
           <Checklist
             listItems={listItems}
             isComplete={(item) => item.wrapResult !== 'pending'}
             Row={WrapRow}
+            footer={<MarkRestButton shootId={shoot.id} />}
           />
-        </OpenFlagSheetContext>
+        </ItemSheetHost>
       )}
-      {flaggingItem && <WrapFlagSheet item={flaggingItem} onClose={() => setFlaggingItem(undefined)} />}
     </Screen>
   );
 };
 
-export const WrapScreen = withShoot(Wrap);
+export const WrapScreen = withOpenShoot(Wrap);
