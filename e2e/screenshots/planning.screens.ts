@@ -85,7 +85,9 @@ test('a new account', async ({ page }) => {
   await captureScreen(page, 'shoot-detail-empty');
   await press(page, 'Back');
   await press(page, 'Settings', 'tab');
-  await scrollTo(page, 'Open phone settings');
+  await findControl(page, 'Open phone settings').evaluate((button) =>
+    button.scrollIntoView({ block: 'center' }),
+  );
   await captureScreen(page, 'settings-notifications-denied');
 });
 

@@ -33,7 +33,8 @@ function createKitChanges(kitId: string, kit: DemoKit) {
 
 function createShootChanges(shoot: DemoShoot, now: Date) {
   const shootId = randomUUID();
-  const startTime = (Math.floor(now.getTime() / HOUR_MS) + shoot.startOffsetHours) * HOUR_MS;
+  const { dayOffset, hour } = shoot.start ?? { dayOffset: 0, hour: now.getHours() + 2 };
+  const startTime = new Date(now.getFullYear(), now.getMonth(), now.getDate() + dayOffset, hour).getTime();
   const times = {
     start: new Date(startTime).toISOString(),
     end: new Date(startTime + 2 * HOUR_MS).toISOString(),

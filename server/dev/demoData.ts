@@ -120,8 +120,8 @@ export const DEMO_KITS = {
 
 export type DemoShoot = {
   kit: keyof typeof DEMO_KITS;
-  /** From the start of the current hour. */
-  startOffsetHours: number;
+  /** Without it, the shoot starts in about two hours. */
+  start?: { dayOffset: number; hour: number };
   fields: { title: string; state?: 'packing' | 'done' } & Record<string, string>;
   packed?: GearKey[];
   flags?: Partial<Record<GearKey, { kind: 'missing' | 'damaged'; note: string }>>;
@@ -130,7 +130,7 @@ export type DemoShoot = {
 export const DEMO_SHOOTS: DemoShoot[] = [
   {
     kit: 'realEstate',
-    startOffsetHours: 2,
+
     fields: {
       title: 'Alder St listing',
       clientName: 'Northline Realty',
@@ -143,22 +143,22 @@ export const DEMO_SHOOTS: DemoShoot[] = [
   },
   {
     kit: 'aerial',
-    startOffsetHours: 3 * 24,
+    start: { dayOffset: 3, hour: 9 },
     fields: { title: 'Roof survey', clientName: 'Summit Solar', address: '2200 Industrial Way' },
   },
   {
     kit: 'wedding',
-    startOffsetHours: 5 * 24 + 1,
+    start: { dayOffset: 5, hour: 13 },
     fields: { title: 'Lakeside wedding', clientName: 'Fern Events', address: '9 Boathouse Lane' },
   },
   {
     kit: 'realEstate',
-    startOffsetHours: 10 * 24,
+    start: { dayOffset: 10, hour: 10 },
     fields: { title: 'Spring lookbook', clientName: 'Field Goods' },
   },
   {
     kit: 'wedding',
-    startOffsetHours: -2 * 24,
+    start: { dayOffset: -2, hour: 17 },
     fields: {
       title: 'Orchard reception',
       clientName: 'Fern Events',
@@ -172,7 +172,7 @@ export const DEMO_SHOOTS: DemoShoot[] = [
   },
   {
     kit: 'realEstate',
-    startOffsetHours: -6 * 24,
+    start: { dayOffset: -6, hour: 11 },
     fields: {
       title: 'Harbor condo',
       clientName: 'Northline Realty',
@@ -182,7 +182,7 @@ export const DEMO_SHOOTS: DemoShoot[] = [
   },
   {
     kit: 'aerial',
-    startOffsetHours: -13 * 24,
+    start: { dayOffset: -13, hour: 8 },
     fields: { title: 'Vineyard flyover', clientName: 'Summit Solar', state: 'done' },
   },
 ];

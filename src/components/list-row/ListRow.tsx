@@ -39,17 +39,20 @@ export const ListRow = ({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <AppText tone={titleTone} numberOfLines={2}>
-          {title}
-        </AppText>
-        {detail ? (
-          <AppText variant="caption" tone={detailTone} numberOfLines={3}>
-            {detail}
+      {/* A wide badge wraps below the text, and does not squeeze it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-[136px]">
+          <AppText tone={titleTone} numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
+          {detail ? (
+            <AppText variant="caption" tone={detailTone} numberOfLines={3}>
+              {detail}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
   return (

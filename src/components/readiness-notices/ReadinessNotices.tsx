@@ -11,8 +11,8 @@ const MAX_NOTICE_COUNT = 2;
 
 function describeProblem(records: RecordReader, item: ShootItem, overlappingShoots: Shoot[]): string {
   const flag = findActiveFlag(records, item.gearId);
-  if (flag) return formatFlagLabel(flag);
-  return `Also needed for ${findShootNeedingGear(records, overlappingShoots, item.gearId)?.title}`;
+  if (flag) return flag.totalCount > 1 ? `has ${formatFlagLabel(flag)}` : `is ${flag.kind}`;
+  return `is also needed for ${findShootNeedingGear(records, overlappingShoots, item.gearId)?.title}`;
 }
 
 /** Warns about flagged and double-booked gear on a shoot, and offers to swap it. Many warnings become one. */
@@ -37,7 +37,7 @@ export const ReadinessNotices = ({ shoot }: { shoot: Shoot }) => {
         warnings.map(({ item, problem }) => (
           <Notice
             key={item.id}
-            message={`${item.nameSnapshot}: ${problem}`}
+            message={`${item.nameSnapshot} ${problem}`}
             action={{
               label: 'Swap',
               accessibilityLabel: `Swap ${item.nameSnapshot}`,

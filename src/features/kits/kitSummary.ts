@@ -1,18 +1,22 @@
-import { GEAR_CATEGORIES } from '../../services/api/generated/constants';
+import { groupByCategory } from '../gear/categories';
 import { getGearStatus } from '../gear/gearStatus';
-import type { Kit, RecordReader } from '../records/types';
+import type { GearCategory, Kit, RecordReader } from '../records/types';
 import { compareNames } from '../text/text';
 
 export const sortKits = (kits: readonly Kit[]): Kit[] =>
   [...kits].sort((first, second) => compareNames(first.name, second.name));
 
-export function summarizeKit(records: RecordReader, kitId: string) {
+export function countKitItems(records: RecordReader, kitId: string) {
   const items = records.listBy('kitItem', 'kitId', kitId);
-  const categories = new Set(items.map((item) => records.get('gearItem', item.gearId)?.category));
   return {
     itemCount: items.length,
     flaggedCount: items.filter((item) => getGearStatus(records, item.gearId) !== 'ok').length,
-    mainCategory:
-      (['drone', ...GEAR_CATEGORIES] as const).find((category) => categories.has(category)) ?? 'other',
   };
+}
+
+export function listKitCategories(records: RecordReader, kitId: string): GearCategory[] {
+  const gearItems = records
+    .listBy('kitItem', 'kitId', kitId)
+    .flatMap((item) => records.get('gearItem', item.gearId) ?? []);
+  return groupByCategory(gearItems, (gear) => gear.category).map((group) => group.category);
 }

@@ -11,7 +11,7 @@ import { sortKits } from '../../features/kits/kitSummary';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRecords } from '../../hooks/useRecords';
-import { KitRow } from './KitRow';
+import { KitCard } from './KitCard';
 
 export const KitsScreen = () => {
   const navigation = useAppNavigation();
@@ -63,7 +63,7 @@ export const KitsScreen = () => {
             <SectionTitle title="Your kits" count={kits.length} />
           </>
         }
-        renderItem={({ item }) => <KitRow kit={item} />}
+        renderItem={({ item }) => <KitCard kit={item} />}
       />
     </TabScreen>
   );

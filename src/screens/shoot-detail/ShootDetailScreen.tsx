@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
 import { Button } from '../../components/button/Button';
 import { IconButton } from '../../components/icon-button/IconButton';
+import { NameTitle } from '../../components/name-title/NameTitle';
 import { Notice } from '../../components/notice/Notice';
 import { ReadinessNotices } from '../../components/readiness-notices/ReadinessNotices';
 import { Screen } from '../../components/screen/Screen';
@@ -50,7 +51,7 @@ const ShootDetail = ({ shoot }: ShootScreenProps) => {
     >
       <ScrollContent className="gap-3">
         <View>
-          <AppText variant="title">{shoot.title}</AppText>
+          <NameTitle name={shoot.title} />
           {shoot.clientName ? <AppText tone="muted">{shoot.clientName}</AppText> : null}
         </View>
         <StageBar shoot={shoot} />

@@ -1,3 +1,4 @@
+import { type Control, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
 import { Badge } from '../../components/badge/Badge';
@@ -8,6 +9,7 @@ import { SectionTitle } from '../../components/section-title/SectionTitle';
 import { sortKits } from '../../features/kits/kitSummary';
 import type { Kit } from '../../features/records/types';
 import { isKitForClient } from '../../features/shoots/clients';
+import type { ShootDraft } from '../../features/shoots/shootDraft';
 import { formatCount, joinDetails } from '../../features/text/text';
 import { useRecords } from '../../hooks/useRecords';
 
@@ -29,10 +31,16 @@ const KitChoice = ({ kit, isChosen, isSuggested, onPress }: ChoiceProps) => {
   );
 };
 
-type Props = { kitIds: string[]; clientName: string | null; error?: string; onToggle(kitId: string): void };
+type Props = {
+  kitIds: string[];
+  control: Control<ShootDraft>;
+  error?: string;
+  onToggle(kitId: string): void;
+};
 
 /** Lists the chosen client's kits first. */
-export const KitChoices = ({ kitIds, clientName, error, onToggle }: Props) => {
+export const KitChoices = ({ kitIds, control, error, onToggle }: Props) => {
+  const clientName = useWatch({ control, name: 'clientName' });
   const kits = sortKits(useRecords((records) => records.list('kit')));
   const isSuggested = (kit: Kit) => isKitForClient(kit, clientName);
   return (

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/button/Button';
 import { ClientField } from '../../components/client-field/ClientField';
+import { GearLinesEditor } from '../../components/gear-lines/GearLinesEditor';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { SectionTitle } from '../../components/section-title/SectionTitle';
@@ -18,9 +19,10 @@ import { useServices } from '../../hooks/useServices';
 import { openShootScreen } from '../../navigation/openShootScreen';
 import type { RouteParams, ScreenProps } from '../../navigation/routes';
 import { shootSchema } from '../../validation/shootSchema';
+import { KitChoices } from './KitChoices';
 import { LockboxField } from './LockboxField';
-import { ShootGearFields } from './ShootGearFields';
 import { TimeFields } from './TimeFields';
+import { useShootGear } from './useShootGear';
 
 function getInitialDraft(records: RecordReader, params: RouteParams['ShootEditor'], now: Date): ShootDraft {
   if (params?.shootId) return getShootDraft(records, params.shootId);
@@ -39,6 +41,7 @@ export const ShootEditorScreen = ({ navigation, route }: ScreenProps<'ShootEdito
     resolver: zodResolver(shootSchema),
     defaultValues: initialDraft,
   });
+  const { kitProps, lineProps } = useShootGear(control, id);
   const leave = useDiscardGuard(formState.isDirty);
 
   const save = handleSubmit(
@@ -64,11 +67,16 @@ export const ShootEditorScreen = ({ navigation, route }: ScreenProps<'ShootEdito
         <FormTextField control={control} name="title" label="Title" />
         <ClientField control={control} name="clientName" />
         <TimeFields control={control} />
+        <KitChoices control={control} {...kitProps} />
         <SectionTitle title="On site" />
         <FormTextField control={control} name="address" label="Address (optional)" autoCapitalize="words" />
         <LockboxField control={control} hasStoredCode={initialDraft.lockboxCode !== null} />
         <FormTextField multiline control={control} name="notes" label="Notes (optional)" />
-        <ShootGearFields control={control} shootId={id} />
+        <GearLinesEditor
+          screenName="ShootEditor"
+          emptyMessage="Choose a kit, or add gear for this shoot alone."
+          {...lineProps}
+        />
       </ScrollContent>
     </Screen>
   );

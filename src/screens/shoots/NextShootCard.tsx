@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
 import { Meter } from '../../components/meter/Meter';
+import { NameTitle } from '../../components/name-title/NameTitle';
 import { ShootBadge } from '../../components/shoot-badge/ShootBadge';
 import { Viewfinder } from '../../components/viewfinder/Viewfinder';
 import type { Shoot } from '../../features/records/types';
@@ -41,9 +42,7 @@ export const NextShootCard = ({ shoot, now }: { shoot: Shoot; now: Date }) => {
           <ShootBadge shoot={shoot} />
         </View>
         <View>
-          <AppText variant="title" numberOfLines={2}>
-            {shoot.title}
-          </AppText>
+          <NameTitle name={shoot.title} numberOfLines={2} />
           {shoot.clientName ? (
             <AppText tone="muted" numberOfLines={1}>
               {shoot.clientName}

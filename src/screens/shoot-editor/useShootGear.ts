@@ -1,18 +1,16 @@
-import { type Control, useController, useWatch } from 'react-hook-form';
-import { GearLinesEditor } from '../../components/gear-lines/GearLinesEditor';
+import { type Control, useController } from 'react-hook-form';
 import { addKit, removeKit, type ShootDraft } from '../../features/shoots/shootDraft';
 import { listShootItems } from '../../features/shoots/shootState';
 import { listWrappedItems } from '../../features/wrap/wrapProgress';
 import { useAccount } from '../../hooks/useAccount';
 import { useRecords } from '../../hooks/useRecords';
-import { KitChoices } from './KitChoices';
 
 const collectGearIds = (items: readonly { gearId: string }[]) => new Set(items.map((item) => item.gearId));
 
-export const ShootGearFields = ({ control, shootId }: { control: Control<ShootDraft>; shootId: string }) => {
+/** Binds the form's kits and lines, which change together, to the props of their two editors. */
+export function useShootGear(control: Control<ShootDraft>, shootId: string) {
   const { store } = useAccount();
   const savedItems = useRecords((records) => listShootItems(records, shootId));
-  const clientName = useWatch({ control, name: 'clientName' });
   const { field: kitIds, fieldState } = useController({ control, name: 'kitIds' });
   const { field: lines } = useController({ control, name: 'lines' });
 
@@ -25,21 +23,8 @@ export const ShootGearFields = ({ control, shootId }: { control: Control<ShootDr
     lines.onChange(changed.lines);
   }
 
-  return (
-    <>
-      <KitChoices
-        kitIds={kitIds.value}
-        clientName={clientName}
-        error={fieldState.error?.message}
-        onToggle={toggleKit}
-      />
-      <GearLinesEditor
-        screenName="ShootEditor"
-        lines={lines.value}
-        savedItems={savedItems}
-        emptyMessage="Choose a kit, or add gear for this shoot alone."
-        onChange={lines.onChange}
-      />
-    </>
-  );
-};
+  return {
+    kitProps: { kitIds: kitIds.value, error: fieldState.error?.message, onToggle: toggleKit },
+    lineProps: { lines: lines.value, savedItems, onChange: lines.onChange },
+  };
+}
