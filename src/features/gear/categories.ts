@@ -1,5 +1,6 @@
 import { GEAR_CATEGORIES } from '../../services/api/generated/constants';
-import type { GearCategory } from '../records/types';
+import type { GearCategory, GearItem } from '../records/types';
+import { compareNames } from '../text/text';
 
 export const CATEGORY_LABELS: Record<GearCategory, string> = {
   camera: 'Camera',
@@ -25,4 +26,10 @@ export function groupByCategory<Item>(
   return [...itemsByCategory]
     .map(([category, groupItems]) => ({ category, items: groupItems }))
     .filter((group) => group.items.length > 0);
+}
+
+/** By category, then by name. */
+export function sortGearForDisplay(gearItems: readonly GearItem[]): GearItem[] {
+  const sortedGear = [...gearItems].sort((first, second) => compareNames(first.name, second.name));
+  return groupByCategory(sortedGear, (gear) => gear.category).flatMap((group) => group.items);
 }

@@ -3,27 +3,25 @@ import { View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
 import { Button } from '../../components/button/Button';
 import { CategoryIcon } from '../../components/category-icon/CategoryIcon';
-import { FactRow } from '../../components/fact-row/FactRow';
 import { FLAG_TONES } from '../../components/flag-badge/FlagBadge';
 import { IconButton } from '../../components/icon-button/IconButton';
 import { DeletedScreen } from '../../components/screen/DeletedScreen';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
-import { SectionTitle } from '../../components/section-title/SectionTitle';
 import { Viewfinder } from '../../components/viewfinder/Viewfinder';
-import { CATEGORY_LABELS } from '../../features/gear/categories';
 import { deleteGear } from '../../features/gear/gearChanges';
-import { formatFlagLabel, markGearOk } from '../../features/gear/gearStatus';
-import { useCommit } from '../../hooks/useCommit';
+import { formatFlagLabel } from '../../features/gear/gearStatus';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
 import { useGearFlag } from '../../hooks/useGearFlag';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { FlagHistory } from './FlagHistory';
+import { GearFacts } from './GearFacts';
+import { GearStatusActions } from './GearStatusActions';
+import { LastPackedSection } from './LastPackedSection';
 
 export const GearDetailScreen = ({ navigation, route }: ScreenProps<'GearDetail'>) => {
   const { gearId } = route.params;
-  const commit = useCommit();
   const confirmDelete = useConfirmedDelete();
   const gear = useRecords((records) => records.get('gearItem', gearId));
   const kitNames = useRecords((records) =>
@@ -48,15 +46,7 @@ export const GearDetailScreen = ({ navigation, route }: ScreenProps<'GearDetail'
           onPress={() => navigation.navigate('GearEditor', { gearId })}
         />
       }
-      actions={
-        flag && (
-          <Button
-            label="Mark OK"
-            variant="primary"
-            onPress={() => commit((records) => markGearOk(records, gearId))}
-          />
-        )
-      }
+      actions={<GearStatusActions gear={gear} isFlagged={flag !== undefined} />}
     >
       <ScrollContent className="gap-3">
         <AppText variant="title">{gear.name}</AppText>
@@ -71,19 +61,8 @@ export const GearDetailScreen = ({ navigation, route }: ScreenProps<'GearDetail'
             </AppText>
           </View>
         </Viewfinder>
-        <View>
-          <SectionTitle title="Details" />
-          <FactRow label="Category" value={CATEGORY_LABELS[gear.category]} />
-          {gear.brand ? <FactRow label="Brand" value={gear.brand} /> : null}
-          {gear.model ? <FactRow label="Model" value={gear.model} /> : null}
-          <FactRow
-            label="Serial"
-            value={gear.serial ?? 'None saved'}
-            variant={gear.serial ? 'code' : 'body'}
-          />
-          <FactRow label="High-value" value={gear.highValue ? 'Yes' : 'No'} />
-          <FactRow label="Kits" value={kitNames || 'None'} />
-        </View>
+        {flag?.kind === 'missing' && <LastPackedSection flag={flag} />}
+        <GearFacts gear={gear} kitNames={kitNames} />
         <FlagHistory gearId={gearId} />
         <Button label="Delete gear" variant="destructive" className="mt-6" onPress={handleDelete} />
       </ScrollContent>

@@ -11,6 +11,7 @@ import { GearList } from '../../components/gear-list/GearList';
 import { ListRow } from '../../components/list-row/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { SearchField } from '../../components/search-field/SearchField';
+import { formatFlagLabel } from '../../features/gear/gearStatus';
 import type { GearItem } from '../../features/records/types';
 import { formatCount, joinDetails } from '../../features/text/text';
 import { useAddedGear } from '../../hooks/useAddedGear';
@@ -29,6 +30,7 @@ const GearChoice = ({ gear, isChosen, onPress }: { gear: GearItem; isChosen: boo
       title={gear.name}
       detail={flagText ?? joinDetails(gear.highValue && 'High-value', gear.serial)}
       detailTone={flag ? FLAG_TONES[flag.kind] : 'muted'}
+      statusLabel={flag && formatFlagLabel(flag)}
       leading={<CheckMark isChecked={isChosen} />}
       trailing={flag && <FlagBadge flag={flag} />}
       onPress={onPress}

@@ -74,6 +74,11 @@ export const GearScreen = () => {
           >
             <Button label="Describe your gear" variant="primary" onPress={openDescribe} />
             <Button label="Add gear" icon={Plus} onPress={openEditor} />
+            <Button
+              label="Import a CSV file"
+              variant="link"
+              onPress={() => navigation.navigate('GearImport')}
+            />
           </EmptyView>
         )
       }
