@@ -20,6 +20,9 @@ const LITERAL_BRACKET = new RegExp(
   'gi',
 );
 
+/** An `&` that starts no complete entity. An HTML parser would read the `&reg` of `?a=1&region=2` as one. */
+const LITERAL_AMPERSAND = /&(?!#?\w+;)/g;
+
 const convertHtml = compile({
   wordwrap: false,
   preserveNewlines: true,
@@ -28,7 +31,7 @@ const convertHtml = compile({
     { selector: 'a', options: { hideLinkHrefIfSameAsText: true, linkBrackets: ['(', ')'] } },
     { selector: 'img', format: 'skip' },
     { selector: 'ul', options: { itemPrefix: '- ' } },
-    { selector: 'tr', format: 'block' },
+    { selector: 'tr', format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
     ...['th', 'td'].map((selector) => ({ selector, format: 'inlineSurround', options: { suffix: ' ' } })),
     ...HEADING_TAGS.map((selector) => ({ selector, options: { uppercase: false } })),
   ],
@@ -36,7 +39,12 @@ const convertHtml = compile({
 
 /** Converts a description, which is HTML or plain text with nothing to say which, to plain text. */
 export const convertDescription = (description: string): string =>
-  convertHtml(description.slice(0, MAX_HTML_LENGTH).replace(LITERAL_BRACKET, '&lt;'))
+  convertHtml(
+    description
+      .slice(0, MAX_HTML_LENGTH)
+      .replace(LITERAL_AMPERSAND, '&amp;')
+      .replace(LITERAL_BRACKET, '&lt;'),
+  )
     .replaceAll('\u00a0', ' ')
     .split('\n')
     .map((line) => line.trimEnd())
