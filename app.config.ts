@@ -37,6 +37,13 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     usesAppleSignIn: true,
+    infoPlist: {
+      NSCameraUsageDescription:
+        'Kitcall photographs the serial labels of your gear, to check that you packed the right item.',
+      // Never shown. The image libraries link PhotoKit, and App Store validation then requires the text.
+      NSPhotoLibraryUsageDescription:
+        'Kitcall only uses the photos that you take of your gear. It does not read your library.',
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -60,6 +67,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: background,
     },
+    permissions: ['android.permission.CAMERA'],
     blockedPermissions: BLOCKED_PERMISSIONS,
   },
   plugins: [
@@ -74,6 +82,8 @@ const config: ExpoConfig = {
       { faceIDPermission: 'Kitcall uses Face ID to show lockbox codes and to export your data.' },
     ],
     'expo-apple-authentication',
+    ['react-native-permissions', { iosPermissions: ['Camera'] }],
+    './plugins/withTextRecognition',
   ],
 };
 

@@ -16,6 +16,7 @@ export const LIMITS = {
   lockboxCodeLength: 64,
   notesLength: 2_000,
   calendarEventIdLength: 1_024,
+  calendarLookupCount: 50,
   kitsPerShoot: 50,
   overrideReasonMinLength: 3,
   overrideReasonLength: 200,

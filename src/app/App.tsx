@@ -10,6 +10,7 @@ import { ToastHost } from '../components/toast/ToastHost';
 import { createDateFormatter } from '../features/dates/createDateFormatter';
 import { type AppRuntime, AppRuntimeContext, useServices } from '../hooks/useServices';
 import type { AppServices } from '../services/AppServices';
+import { eraseAccountPhotos } from '../services/photos/PhotoFiles';
 import { createPreferences } from '../services/preferences/createPreferences';
 import { ReminderScheduler } from '../services/reminders/ReminderScheduler';
 import { SessionManager } from '../services/session/SessionManager';
@@ -23,6 +24,7 @@ function createRuntime(services: AppServices): AppRuntime {
   const session = new SessionManager(services);
   const reminders = new ReminderScheduler(services.notifications);
   session.onAccountErased(() => void reminders.removeAll());
+  session.onAccountErased((userId) => eraseAccountPhotos(services.photoFiles, userId));
   return {
     ...services,
     session,
