@@ -1,4 +1,4 @@
-/** Synchronous string storage. `set` throws if the value was not stored, as on a full disk. */
+/** Synchronous string storage. `set` and `remove` throw if they fail, as on a full disk. */
 export type KeyValueStorage = {
   get(key: string): string | undefined;
   set(key: string, value: string): void;

@@ -1,6 +1,6 @@
 import { getRandomBytes, randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
-import { createMMKV, deleteMMKV } from 'react-native-mmkv';
+import { createMMKV } from 'react-native-mmkv';
 import type { SecureStorage, StorageProvider } from './KeyValueStorage';
 
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -30,23 +30,29 @@ function getOrCreateSecret(secureStorage: SecureStorage): StorageSecret {
 
 export function createEncryptedStorageProvider(secureStorage: SecureStorage): StorageProvider {
   const { instancePrefix, encryptionKey } = getOrCreateSecret(secureStorage);
-  const getInstanceId = (name: string) => `${instancePrefix}.${name}`;
+  const openInstance = (name: string) =>
+    createMMKV({
+      id: `${instancePrefix}.${name}`,
+      encryptionKey,
+      encryptionType: 'AES-256',
+      // MMKV's default discards the whole file on a checksum error, queued writes included.
+      recoveryStrategy: 'recover-on-error',
+    });
   return {
     open(name) {
-      const instance = createMMKV({
-        id: getInstanceId(name),
-        encryptionKey,
-        encryptionType: 'AES-256',
-        // MMKV's default discards the whole file on a checksum error, queued writes included.
-        recoveryStrategy: 'recover-on-error',
-      });
+      const instance = openInstance(name);
       return {
         get: (key) => instance.getString(key),
         set: (key, value) => instance.set(key, value),
-        remove: (key) => void instance.remove(key),
+        remove(key) {
+          // A removal appends to the file. MMKV reports a failed one as it does an absent key.
+          if (instance.contains(key) && !instance.remove(key))
+            throw new Error(`Failed to remove key "${key}"`);
+        },
         listKeys: () => instance.getAllKeys(),
       };
     },
-    erase: (name) => void deleteMMKV(getInstanceId(name)),
+    // deleteMMKV frees the native instance, which the library's AppState listener uses on the next foreground.
+    erase: (name) => openInstance(name).clearAll(),
   };
 }
