@@ -30,6 +30,18 @@ export class MemoryStorageProvider implements StorageProvider {
     this.valuesByName.delete(name);
   }
 
+  /** Lets `writeCount` more writes succeed and fails every later one, as a crash at that point does. */
+  failAfter(writeCount: number) {
+    let remainingCount = writeCount;
+    this.beforeWrite = () => {
+      if (remainingCount-- <= 0) throw new Error('Simulated crash');
+    };
+  }
+
+  clearFault() {
+    this.beforeWrite = () => {};
+  }
+
   fillDisk() {
     this.beforeWrite = (operation, key) => {
       if (operation === 'set') throw new Error(`Failed to set value for key "${key}"!`);

@@ -1,29 +1,42 @@
 import { createStore } from 'zustand/vanilla';
 import { RuleError } from '../../features/records/RuleError';
-import type { RecordChange, RecordReader, ShootItem, SyncWrite, User } from '../../features/records/types';
-import { listShootItems } from '../../features/shoots/shootState';
+import type { RecordChange, RecordReader, SyncWrite, User } from '../../features/records/types';
 import type { ApiSchemas } from '../api/Api';
 import { LIMITS } from '../api/generated/constants';
 import { readJson, writeJson } from '../storage/KeyValueStorage';
 import type { AccountStorage } from './accountStorage';
 import { type RecordEntry, RecordStorage } from './RecordStorage';
 import { RecordTables } from './RecordTables';
+import { WriteClock } from './WriteClock';
 import { WriteQueue } from './WriteQueue';
 import { WriteReplay } from './WriteReplay';
 
 const CHECKPOINT_KEY = 'checkpoint';
+/** The records of a pull that are stored between two turns of the event loop. */
+const CHUNK_SIZE = 1_000;
 
 export type RejectedWrite = SyncWrite & { error: ApiSchemas['ErrorDetail'] };
 
 /** What the last complete pull established. */
-export type Checkpoint = {
+type Checkpoint = {
   /** Without a cursor, the next pull replaces every confirmed record. */
   cursor: string | null;
   user: User;
-  /** The server's time at that pull, in epoch milliseconds. No confirmed record is later. */
+  lastSyncedAt: number | null;
+};
+
+/** Every page of one pull. Times are in epoch milliseconds. */
+export type Pull = {
+  /** The cursor that the pull started from. With `null`, `entries` is the whole account. */
+  since: string | null;
+  entries: RecordEntry[];
+  nextCursor: string;
+  user: User;
   serverTime: number;
-  /** The server's clock minus the device's. */
-  clockOffsetMs: number;
+  /** The device's time when `serverTime` arrived. */
+  receivedAt: number;
+  /** The writes that the server applied before the pull started. */
+  acknowledgedWriteIds: string[];
 };
 
 export type AccountState = {
@@ -45,8 +58,9 @@ export class AccountStore {
   private readonly recordStorage: RecordStorage;
   private readonly queue: WriteQueue;
   private readonly rejectedQueue: WriteQueue<RejectedWrite>;
-  /** The done shoots whose archived items are not in `tables`. */
-  private readonly unloadedShootIds = new Set<string>();
+  private readonly clock: WriteClock;
+  /** The done shoots whose archived items are in `tables`. */
+  private readonly loadedShootIds = new Set<string>();
   private checkpoint: Checkpoint;
   private lastWriteTime = 0;
 
@@ -67,12 +81,8 @@ export class AccountStore {
     this.recordStorage = new RecordStorage(storage.main, storage.openArchive);
     this.queue = new WriteQueue(storage.main, 'queued:');
     this.rejectedQueue = new WriteQueue(storage.main, 'rejected:');
-    this.checkpoint = readJson(storage.main, CHECKPOINT_KEY) ?? {
-      cursor: null,
-      user,
-      serverTime: 0,
-      clockOffsetMs: 0,
-    };
+    this.clock = new WriteClock(storage.main, options.getTime);
+    this.checkpoint = readJson(storage.main, CHECKPOINT_KEY) ?? { cursor: null, user, lastSyncedAt: null };
     this.rebase(() => this.loadActiveRecords());
     this.state = createStore<AccountState>(() => this.getState());
   }
@@ -91,33 +101,40 @@ export class AccountStore {
     if (changes.length > LIMITS.changesPerWrite) {
       throw new RuleError(`That is too much to save at once. The limit is ${LIMITS.changesPerWrite} items.`);
     }
-    const { serverTime, clockOffsetMs } = this.checkpoint;
-    const time = Math.max(this.options.getTime() + clockOffsetMs, serverTime + 1, this.lastWriteTime + 1);
+    const time = this.clock.getTimeAfter(this.lastWriteTime);
     const write = { id: this.options.createId(), updatedAt: new Date(time).toISOString(), changes };
     this.queue.add(write);
     this.replayWrite(write);
     this.publishState();
   }
 
-  /** Stores a complete pull, then its checkpoint, and only then drops the writes that it contains. */
-  storePull(entries: RecordEntry[], checkpoint: Checkpoint, acknowledgedWriteIds: string[]): void {
-    const storeCheckpoint = () => {
-      this.setCheckpoint(checkpoint);
-      for (const writeId of acknowledgedWriteIds) this.queue.remove(writeId);
-    };
-    const isReplacement = this.checkpoint.cursor === null;
-    if (!isReplacement && entries.length === 0 && acknowledgedWriteIds.length === 0) storeCheckpoint();
-    else {
-      this.rebase(() => {
-        this.recordStorage.store(entries, (shootId) => listShootItems(this.tables, shootId));
-        if (isReplacement) {
-          this.recordStorage.removeAllExcept(entries);
-          this.loadActiveRecords();
-        } else this.loadEntries(entries);
-        storeCheckpoint();
-      });
+  /**
+   * Stores the records, then the cursor, and only then drops the acknowledged writes. Between chunks it
+   * awaits `onChunkStored`, which can abort by throwing. The visible state changes once, at the end.
+   */
+  async storePull(
+    pull: Pull,
+    onChunkStored: (storedCount: number, totalCount: number) => Promise<void>,
+  ): Promise<void> {
+    // The clock comes first, so that a write is later than any record that a crash leaves behind.
+    this.clock.synchronize(pull.serverTime, pull.receivedAt);
+    const entries = pull.since === null ? this.addDeletions(pull.entries) : pull.entries;
+    let storedCount = 0;
+    let reportedCount = 0;
+    for (const entryCount of this.recordStorage.store(entries)) {
+      storedCount += entryCount;
+      if (storedCount - reportedCount < CHUNK_SIZE) continue;
+      reportedCount = storedCount;
+      await onChunkStored(storedCount, entries.length);
     }
-    this.publishState();
+    try {
+      const isUnchanged =
+        pull.since !== null && entries.length === 0 && pull.acknowledgedWriteIds.length === 0;
+      if (isUnchanged) this.completePull(pull);
+      else this.rebase(() => this.completePull(pull));
+    } finally {
+      this.publishState();
+    }
   }
 
   rejectWrite(write: SyncWrite, error: RejectedWrite['error']): void {
@@ -134,6 +151,21 @@ export class AccountStore {
   /** Makes the next pull replace every confirmed record. The queue is kept. */
   clearCursor(): void {
     this.setCheckpoint({ ...this.checkpoint, cursor: null });
+  }
+
+  /** Turns the entries of a full pull into the changes that replace the stored records. */
+  private addDeletions(entries: RecordEntry[]): RecordEntry[] {
+    const liveEntries = entries.filter((entry) => entry.record);
+    return liveEntries.concat(this.recordStorage.listAbsentFrom(liveEntries));
+  }
+
+  private completePull({ since, entries, nextCursor, user, receivedAt, acknowledgedWriteIds }: Pull): void {
+    // A cursor that was cleared during the pull stays cleared.
+    const cursor = this.cursor === since ? nextCursor : null;
+    if (since === null) this.loadActiveRecords();
+    else for (const { entity, id, record } of entries) this.tables.set(entity, id, record);
+    this.setCheckpoint({ cursor, user, lastSyncedAt: receivedAt });
+    for (const writeId of acknowledgedWriteIds) this.queue.remove(writeId);
   }
 
   private setCheckpoint(checkpoint: Checkpoint): void {
@@ -158,45 +190,39 @@ export class AccountStore {
   }
 
   private loadActiveRecords(): void {
-    const entries = this.recordStorage.readActive();
     this.tables.clear();
-    this.unloadedShootIds.clear();
-    this.loadEntries(entries);
-    // The server still has the unreadable records, and a full pull brings them back.
-    if (entries.some((entry) => !entry.record)) this.checkpoint = { ...this.checkpoint, cursor: null };
-  }
-
-  private loadEntries(entries: RecordEntry[]): void {
-    for (const { entity, id, record } of entries) {
-      if (entity === 'shootItem') continue;
-      this.tables.set(entity, id, record);
-      if (entity !== 'shoot') continue;
-      if (this.tables.get('shoot', id)?.state === 'done') this.unloadedShootIds.add(id);
-      else this.unloadedShootIds.delete(id);
-    }
-    for (const { entity, id, record } of entries) {
-      if (entity !== 'shootItem') continue;
-      const isArchived = record !== undefined && this.unloadedShootIds.has((record as ShootItem).shootId);
-      if (!isArchived || this.tables.get(entity, id)) this.tables.set(entity, id, record);
-    }
+    this.loadedShootIds.clear();
+    this.loadStoredEntries(this.recordStorage.readActive());
   }
 
   private loadArchivedItems(shootId: string): void {
-    if (!this.unloadedShootIds.delete(shootId)) return;
-    this.rebase(() => {
-      for (const item of this.recordStorage.readArchivedItems(shootId))
-        this.tables.set('shootItem', item.id, item);
-    });
+    if (this.loadedShootIds.has(shootId) || this.tables.get('shoot', shootId)?.state !== 'done') return;
+    const entries = this.recordStorage.readArchivedItems(shootId);
+    this.loadedShootIds.add(shootId);
+    const isAffectedByQueue = entries.some(
+      ({ id }) => this.replay.hasTarget(id) || this.replay.hasTarget(shootId),
+    );
+    if (isAffectedByQueue) this.rebase(() => this.loadStoredEntries(entries));
+    else this.loadStoredEntries(entries);
+  }
+
+  /** A record that is in memory already keeps its identity. */
+  private loadStoredEntries(entries: RecordEntry[]): void {
+    for (const { entity, id, record } of entries) {
+      // The server still has an unreadable record, and a full pull brings it back.
+      if (!record) this.checkpoint = { ...this.checkpoint, cursor: null };
+      else if (!this.tables.get(entity, id)) this.tables.set(entity, id, record);
+    }
   }
 
   private getState(): AccountState {
-    const { user, serverTime, clockOffsetMs } = this.checkpoint;
+    const { user, lastSyncedAt } = this.checkpoint;
     return {
       user,
       cleanRunCount: user.cleanRunCount + this.replay.cleanRunCount,
       queuedCount: this.queue.size,
       rejectedWrites: this.rejectedQueue.list(),
-      lastSyncedAt: serverTime === 0 ? null : serverTime - clockOffsetMs,
+      lastSyncedAt,
     };
   }
 

@@ -1,17 +1,51 @@
-import type { EntityName, EntityRecord, Shoot, ShootItem } from '../../features/records/types';
+import {
+  type EntityName,
+  type EntityRecord,
+  PARENT_FIELDS,
+  type Shoot,
+  type ShootItem,
+} from '../../features/records/types';
 import { type KeyValueStorage, readJson, writeJson } from '../storage/KeyValueStorage';
 
 /** A confirmed record, or its deletion if `record` is `undefined`. */
 export type RecordEntry = { entity: EntityName; id: string; record: EntityRecord | undefined };
 
 const RECORD_PREFIX = 'record:';
+const CHILD_ENTITIES = new Set<EntityName>(PARENT_FIELDS.map(({ entity }) => entity));
 
 const getRecordKey = (entity: EntityName, id: string) => `${RECORD_PREFIX}${entity}:${id}`;
 const getItemIndexKey = (shootId: string) => `items:${shootId}`;
 
+const listKeysWithPrefix = (storage: KeyValueStorage, prefix: string) =>
+  storage.listKeys().filter((key) => key.startsWith(prefix));
+
+function parseRecordKey(key: string) {
+  const [, entity, id] = key.split(':') as [string, EntityName, string];
+  return { entity, id };
+}
+
+/** `record` is `undefined` if the value under `key` is unreadable. */
+function readEntry(storage: KeyValueStorage, key: string): RecordEntry {
+  const { entity, id } = parseRecordKey(key);
+  const record = readJson<EntityRecord>(storage, key);
+  return { entity, id, record: record?.id === id ? record : undefined };
+}
+
+function groupByShoot(itemEntries: RecordEntry[]): Map<string, ShootItem[]> {
+  const itemsByShootId = new Map<string, ShootItem[]>();
+  for (const { record } of itemEntries) {
+    if (!record) continue;
+    const item = record as ShootItem;
+    const items = itemsByShootId.get(item.shootId) ?? [];
+    items.push(item);
+    itemsByShootId.set(item.shootId, items);
+  }
+  return itemsByShootId;
+}
+
 /**
  * The confirmed records on disk, one key a record. The items of done shoots are most of an account,
- * so they are in the archive, which start-up never opens. Every step of `store` can be repeated.
+ * so they are in the archive, which start-up never opens.
  */
 export class RecordStorage {
   constructor(
@@ -19,87 +53,98 @@ export class RecordStorage {
     private readonly openArchive: () => KeyValueStorage,
   ) {}
 
-  /** Reads everything except the archive. An unreadable record has an `undefined` entry. */
+  /** Reads everything except the archive. An unreadable record has an entry without `record`. */
   readActive(): RecordEntry[] {
-    return this.listActiveKeys().map((key) => {
-      const [, entity, id] = key.split(':') as [string, EntityName, string];
-      const record = readJson<EntityRecord>(this.storage, key);
-      return { entity, id, record: record?.id === id ? record : undefined };
+    return listKeysWithPrefix(this.storage, RECORD_PREFIX).map((key) => readEntry(this.storage, key));
+  }
+
+  /** An unreadable item, or an unreadable index, has an entry without `record`. */
+  readArchivedItems(shootId: string): RecordEntry[] {
+    const archive = this.openArchive();
+    const itemIds = this.readItemIndex(shootId);
+    if (!itemIds) return [{ entity: 'shootItem', id: shootId, record: undefined }];
+    // A tombstone does not name its shoot, so the index keeps the ids of deleted items.
+    return itemIds.flatMap((id) => {
+      const key = getRecordKey('shootItem', id);
+      const entry = readEntry(archive, key);
+      return entry.record || archive.get(key) !== undefined ? entry : [];
     });
   }
 
-  readArchivedItems(shootId: string): ShootItem[] {
-    const archive = this.openArchive();
-    const itemIds = readJson<string[]>(archive, getItemIndexKey(shootId)) ?? [];
-    return itemIds.flatMap((id) => readJson<ShootItem>(archive, getRecordKey('shootItem', id)) ?? []);
-  }
+  /**
+   * Stores `entries` in steps, and yields the number of entries in each. Every step can be repeated,
+   * and their order leaves no child without its parent if a crash comes between two.
+   */
+  *store(entries: RecordEntry[]): Generator<number> {
+    const parents = entries.filter(({ entity }) => !CHILD_ENTITIES.has(entity));
+    const children = entries.filter(({ entity }) => CHILD_ENTITIES.has(entity));
 
-  /** `listActiveItems` returns the confirmed items that a shoot had before `entries`. */
-  store(entries: RecordEntry[], listActiveItems: (shootId: string) => readonly ShootItem[]): void {
-    const itemEntries: RecordEntry[] = [];
-    for (const entry of entries) {
-      if (entry.entity === 'shootItem') itemEntries.push(entry);
-      else this.writeEntry(this.storage, entry);
-      if (entry.entity !== 'shoot') continue;
-      if (!entry.record) this.openArchive().remove(getItemIndexKey(entry.id));
-      else if ((entry.record as Shoot).state === 'done')
-        this.archiveItems(entry.id, listActiveItems(entry.id));
+    for (const { entity, id, record } of [...children, ...parents]) {
+      if (record) continue;
+      this.removeRecord(entity, id);
+      yield 1;
     }
-    this.storeItems(itemEntries);
-  }
-
-  /** Removes every record that is not among `entries`. */
-  removeAllExcept(entries: RecordEntry[]): void {
-    const keptKeys = new Set(entries.map(({ entity, id }) => getRecordKey(entity, id)));
-    for (const storage of [this.storage, this.openArchive()]) {
-      for (const key of storage.listKeys()) {
-        if (key.startsWith(RECORD_PREFIX) && !keptKeys.has(key)) storage.remove(key);
-      }
+    for (const { entity, id, record } of [...parents, ...children]) {
+      if (!record || entity === 'shootItem') continue;
+      writeJson(this.storage, getRecordKey(entity, id), record);
+      yield 1;
     }
-  }
-
-  private storeItems(entries: RecordEntry[]): void {
-    const itemsByShootId = new Map<string, ShootItem[]>();
-    for (const entry of entries) {
-      const item = entry.record as ShootItem | undefined;
-      if (!item) {
-        this.writeEntry(this.openArchive(), entry);
-        this.writeEntry(this.storage, entry);
-        continue;
-      }
-      const shootItems = itemsByShootId.get(item.shootId) ?? [];
-      shootItems.push(item);
-      itemsByShootId.set(item.shootId, shootItems);
-    }
-
-    for (const [shootId, items] of itemsByShootId) {
-      const isDone = readJson<Shoot>(this.storage, getRecordKey('shoot', shootId))?.state === 'done';
-      if (isDone) this.archiveItems(shootId, items);
+    for (const [shootId, items] of groupByShoot(children.filter(({ entity }) => entity === 'shootItem'))) {
+      if (this.isShootDone(shootId)) this.archiveItems(shootId, items);
       else for (const item of items) writeJson(this.storage, getRecordKey('shootItem', item.id), item);
+      yield items.length;
+    }
+    const hasDoneShoot = parents.some(({ record }) => (record as Shoot | undefined)?.state === 'done');
+    if (hasDoneShoot) this.archiveRemainingItems();
+  }
+
+  /** Returns a deletion for each stored record that is not among `entries`. */
+  listAbsentFrom(entries: RecordEntry[]): RecordEntry[] {
+    const storedKeys = new Set([
+      ...listKeysWithPrefix(this.storage, RECORD_PREFIX),
+      ...listKeysWithPrefix(this.openArchive(), RECORD_PREFIX),
+    ]);
+    if (storedKeys.size === 0) return [];
+    for (const { entity, id } of entries) storedKeys.delete(getRecordKey(entity, id));
+    return [...storedKeys].map((key) => ({ ...parseRecordKey(key), record: undefined }));
+  }
+
+  private removeRecord(entity: EntityName, id: string): void {
+    if (entity === 'shoot') this.openArchive().remove(getItemIndexKey(id));
+    if (entity === 'shootItem') this.openArchive().remove(getRecordKey(entity, id));
+    this.storage.remove(getRecordKey(entity, id));
+  }
+
+  private isShootDone(shootId: string): boolean {
+    return readJson<Shoot>(this.storage, getRecordKey('shoot', shootId))?.state === 'done';
+  }
+
+  /** Returns `undefined` if the index is unreadable. */
+  private readItemIndex(shootId: string): string[] | undefined {
+    const archive = this.openArchive();
+    const key = getItemIndexKey(shootId);
+    if (archive.get(key) === undefined) return [];
+    const itemIds = readJson<string[]>(archive, key);
+    return Array.isArray(itemIds) ? itemIds : undefined;
+  }
+
+  /** Moves the items that were stored while their shoot was not done yet. */
+  private archiveRemainingItems(): void {
+    const keys = listKeysWithPrefix(this.storage, getRecordKey('shootItem', ''));
+    for (const [shootId, items] of groupByShoot(keys.map((key) => readEntry(this.storage, key)))) {
+      if (this.isShootDone(shootId)) this.archiveItems(shootId, items);
     }
   }
 
   /** The index is written first and the active copy removed last, so that a crash loses no item. */
-  private archiveItems(shootId: string, items: readonly ShootItem[]): void {
-    if (items.length === 0) return;
+  private archiveItems(shootId: string, items: ShootItem[]): void {
     const archive = this.openArchive();
-    const indexedIds = readJson<string[]>(archive, getItemIndexKey(shootId)) ?? [];
-    writeJson(archive, getItemIndexKey(shootId), [
-      ...new Set([...indexedIds, ...items.map((item) => item.id)]),
-    ]);
+    const itemIds = new Set([...(this.readItemIndex(shootId) ?? []), ...items.map((item) => item.id)]);
+    writeJson(archive, getItemIndexKey(shootId), [...itemIds]);
     for (const item of items) {
       const key = getRecordKey('shootItem', item.id);
       writeJson(archive, key, item);
       this.storage.remove(key);
     }
-  }
-
-  private writeEntry(storage: KeyValueStorage, { entity, id, record }: RecordEntry): void {
-    if (record) writeJson(storage, getRecordKey(entity, id), record);
-    else storage.remove(getRecordKey(entity, id));
-  }
-
-  private listActiveKeys(): string[] {
-    return this.storage.listKeys().filter((key) => key.startsWith(RECORD_PREFIX));
   }
 }

@@ -22,20 +22,28 @@ export class WriteReplay {
   cleanRunCount = 0;
 
   private readonly originals = new Map<string, Original>();
+  private readonly targetIds = new Set<string>();
 
   constructor(private readonly tables: RecordTables) {}
 
   apply(write: SyncWrite): void {
     for (const change of write.changes) {
+      this.targetIds.add(change.id);
       if (change.operation === 'create') this.applyCreate(change, write.updatedAt);
       else if (change.operation === 'update') this.applyUpdate(change);
       else this.applyDelete(change.entity, change.id);
     }
   }
 
+  /** Whether a replayed change names `id`, also if it found no such record. */
+  hasTarget(id: string): boolean {
+    return this.targetIds.has(id);
+  }
+
   undoAll(): void {
     for (const { entity, id, record } of this.originals.values()) this.tables.set(entity, id, record);
     this.originals.clear();
+    this.targetIds.clear();
     this.cleanRunCount = 0;
   }
 

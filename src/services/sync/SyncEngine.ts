@@ -5,10 +5,16 @@ import type { AccountStore } from '../store/AccountStore';
 import type { RecordEntry } from '../store/RecordStorage';
 import { splitIntoBatches } from './splitIntoBatches';
 
+// A full batch is over a megabyte, which a slow uplink cannot send within the default timeout.
+const PUSH_TIMEOUT_MS = 30_000;
+const PUSH_TIMEOUT_PER_CHANGE_MS = 20;
+
 export type SyncStatus = {
   isSyncing: boolean;
   /** The records that the running pull has received. */
   receivedCount: number;
+  /** How many of them are stored. Only a large pull reports it. */
+  storedCount: number;
   /** Why the last cycle failed, or `null` if it succeeded. */
   error: Error | null;
 };
@@ -24,12 +30,29 @@ const toRecordEntry = ({ entity, id, deleted, fields }: ApiSchemas['SyncRecord']
 const createResponseError = (fieldName: string) =>
   new ApiError('unexpected_response', `Sync response has no valid "${fieldName}"`);
 
+function validatePage(page: ApiSchemas['PullResponse']): void {
+  if (!Array.isArray(page?.records)) throw createResponseError('records');
+  if (typeof page.nextCursor !== 'string') throw createResponseError('nextCursor');
+  if (Number.isNaN(Date.parse(page.serverTime))) throw createResponseError('serverTime');
+  if (typeof page.user?.id !== 'string') throw createResponseError('user');
+}
+
+function getPushTimeoutMs(writes: SyncWrite[]): number {
+  const changeCount = writes.reduce((count, write) => count + write.changes.length, 0);
+  return PUSH_TIMEOUT_MS + changeCount * PUSH_TIMEOUT_PER_CHANGE_MS;
+}
+
 const isRefusedAsWhole = (error: unknown): error is ApiError =>
   error instanceof ApiError && (error.status === 400 || error.status === 413);
 
 /** Runs sync cycles, one at a time. A crash at any step of a cycle only repeats work. */
 export class SyncEngine {
-  readonly status = createStore<SyncStatus>(() => ({ isSyncing: false, receivedCount: 0, error: null }));
+  readonly status = createStore<SyncStatus>(() => ({
+    isSyncing: false,
+    receivedCount: 0,
+    storedCount: 0,
+    error: null,
+  }));
 
   private latestCycle: Promise<void> = Promise.resolve();
   private isCycleWaiting = false;
@@ -48,14 +71,18 @@ export class SyncEngine {
     return this.latestCycle;
   }
 
-  /** After this call, a response that is still in flight stores nothing. */
+  /** After this call the engine sends nothing and stores nothing, because the storage may be erased. */
   stop(): void {
     this.isStopped = true;
   }
 
+  private throwIfStopped(): void {
+    if (this.isStopped) throw new Error('The sync engine has stopped');
+  }
+
   private async runCycle(): Promise<void> {
     if (this.isStopped) return;
-    this.status.setState({ isSyncing: true, receivedCount: 0 });
+    this.status.setState({ isSyncing: true, receivedCount: 0, storedCount: 0 });
     const acknowledgedWriteIds: string[] = [];
     let firstError: Error | null = null;
     const recordError = (error: Error) => {
@@ -74,14 +101,15 @@ export class SyncEngine {
   }
 
   private async pushBatch(writes: SyncWrite[], acknowledgedWriteIds: string[]): Promise<void> {
-    const results = await this.options.api.request('post', '/sync', { body: { writes } }).then(
-      (response) => response.results,
+    const request = { body: { writes }, timeoutMs: getPushTimeoutMs(writes) };
+    const results = await this.options.api.request('post', '/sync', request).then(
+      (response) => response?.results,
       (error: unknown) => {
         if (isRefusedAsWhole(error)) return error;
         throw error;
       },
     );
-    if (this.isStopped) return;
+    this.throwIfStopped();
     if (results instanceof ApiError) return this.handleRefusedBatch(writes, results, acknowledgedWriteIds);
 
     writes.forEach((write, index) => {
@@ -112,25 +140,33 @@ export class SyncEngine {
     const { store, api, getTime } = this.options;
     // A record that changes between pages comes twice, and the later version replaces the earlier.
     const entriesByKey = new Map<string, RecordEntry>();
-    let since = store.cursor ?? undefined;
-    let page: ApiSchemas['PullResponse'];
+    const { cursor } = store;
+    let page: ApiSchemas['PullResponse'] | undefined;
+    let receivedAt: number;
     do {
-      page = await api.request('get', '/sync', { query: { since } });
-      if (this.isStopped) return;
-      if (!Array.isArray(page.records)) throw createResponseError('records');
+      this.throwIfStopped();
+      page = await api.request('get', '/sync', { query: { since: page?.nextCursor ?? cursor ?? undefined } });
+      receivedAt = getTime();
+      validatePage(page);
       for (const record of page.records)
         entriesByKey.set(`${record.entity}:${record.id}`, toRecordEntry(record));
       if (page.hasMore) this.status.setState({ receivedCount: entriesByKey.size });
-      since = page.nextCursor;
     } while (page.hasMore);
+    this.throwIfStopped();
 
-    const serverTime = Date.parse(page.serverTime);
-    const checkpoint = {
-      cursor: page.nextCursor,
+    const pull = {
+      since: cursor,
+      entries: [...entriesByKey.values()],
+      nextCursor: page.nextCursor,
       user: page.user,
-      serverTime,
-      clockOffsetMs: serverTime - getTime(),
+      serverTime: Date.parse(page.serverTime),
+      receivedAt,
+      acknowledgedWriteIds,
     };
-    store.storePull([...entriesByKey.values()], checkpoint, acknowledgedWriteIds);
+    await store.storePull(pull, async (storedCount, receivedCount) => {
+      this.status.setState({ storedCount, receivedCount });
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      this.throwIfStopped();
+    });
   }
 }

@@ -8,12 +8,15 @@ const WRITE_DEBOUNCE_MS = 400;
 const POLL_INTERVAL_MS = 60_000;
 const FAST_POLL_INTERVAL_MS = 5_000;
 const MIN_BACKOFF_MS = 2_000;
+const MAX_RETRY_AFTER_MS = 3_600_000;
 
-/** Exponential backoff with jitter, and never less than the server's `Retry-After`. */
+const getRetryAfterMs = (error: unknown) =>
+  error instanceof ApiError ? Math.min(error.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS) : 0;
+
+/** Exponential backoff with jitter, and never less than the server's `Retry-After`, up to an hour. */
 export function getBackoffMs(failureCount: number, error: unknown): number {
   const ceilingMs = Math.min(MIN_BACKOFF_MS * 2 ** (failureCount - 1), POLL_INTERVAL_MS);
-  const retryAfterMs = error instanceof ApiError ? (error.retryAfterMs ?? 0) : 0;
-  return Math.max(ceilingMs * (0.5 + Math.random() / 2), retryAfterMs);
+  return Math.max(ceilingMs * (0.5 + Math.random() / 2), getRetryAfterMs(error));
 }
 
 type Options = { engine: SyncEngine; store: AccountStore; network: NetworkStatus; lifecycle: AppLifecycle };
@@ -23,6 +26,8 @@ export class SyncScheduler {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private unsubscribeCallbacks: (() => void)[] = [];
   private failureCount = 0;
+  /** When the server's `Retry-After` ends, on the monotonic clock. */
+  private retryTime = 0;
   private fastPollRequestCount = 0;
   private isInForeground = true;
 
@@ -42,8 +47,10 @@ export class SyncScheduler {
       }),
       lifecycle.subscribe((isInForeground) => {
         this.isInForeground = isInForeground;
+        clearTimeout(this.timer);
+        if (isInForeground) this.schedule(0);
         // Timers stop in the background, so the last writes are pushed now.
-        if (isInForeground || store.state.getState().queuedCount > 0) void this.runCycle();
+        else if (store.state.getState().queuedCount > 0 && this.getRetryDelayMs() === 0) void this.runCycle();
       }),
     ];
     this.schedule(0);
@@ -64,10 +71,15 @@ export class SyncScheduler {
     };
   }
 
+  private getRetryDelayMs(): number {
+    return Math.max(this.retryTime - performance.now(), 0);
+  }
+
   private schedule(delayMs: number): void {
     clearTimeout(this.timer);
     const isStarted = this.unsubscribeCallbacks.length > 0;
-    if (isStarted) this.timer = setTimeout(() => void this.runCycle(), delayMs);
+    if (isStarted)
+      this.timer = setTimeout(() => void this.runCycle(), Math.max(delayMs, this.getRetryDelayMs()));
   }
 
   private async runCycle(): Promise<void> {
@@ -75,6 +87,7 @@ export class SyncScheduler {
     await engine.sync();
     const { error } = engine.status.getState();
     this.failureCount = error ? this.failureCount + 1 : 0;
+    this.retryTime = performance.now() + getRetryAfterMs(error);
     if (!this.isInForeground) return;
     if (error) this.schedule(getBackoffMs(this.failureCount, error));
     else if (store.state.getState().queuedCount > 0) this.schedule(WRITE_DEBOUNCE_MS);
