@@ -8,6 +8,7 @@ import { runCommand } from '../src/runCommand.js';
 import { createDevApp } from './createDevApp.js';
 import { createTemporaryDependencies } from './createTemporaryDependencies.js';
 import { DEMO_CREDENTIALS, seedDemoAccountIfMissing } from './demoAccount.js';
+import { createSimulationRouter } from './simulationRouter.js';
 
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.url));
 
@@ -19,6 +20,7 @@ runCommand(async () => {
       await seedDemoAccountIfMissing(dependencies, credentials);
       response.json(credentials);
     })
+    .use(createSimulationRouter(dependencies))
     .use(express.static(PREVIEW_DIRECTORY))
     .use(createDevApp(dependencies))
     .listen(0, '127.0.0.1');
