@@ -4,7 +4,14 @@ import { definePreparedQuery } from '../database/definePreparedQuery.js';
 import { runTransaction } from '../database/runTransaction.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { ENTITY_NAMES, type EntityName } from './enums.js';
-import { convertLockboxCode, ENTITY_TABLES, hasOwner, type RecordScope, selectFields } from './recordRows.js';
+import {
+  convertLockboxCode,
+  ENTITY_TABLES,
+  hasOwner,
+  type RecordScope,
+  selectFields,
+  type SyncedTable,
+} from './recordRows.js';
 import type { Fields } from './records.js';
 import type { PullResponse, SyncRecord } from './syncSchemas.js';
 import { tombstones } from './tables.js';
@@ -21,8 +28,6 @@ type ChangedRow = {
   syncedAt: number;
   fields: Fields | null;
 };
-
-type SyncedTable = (typeof ENTITY_TABLES)[EntityName] | typeof tombstones;
 
 const selectChanges = (table: SyncedTable, entity: SQL, fields: SQL, condition?: SQL) => sql`(
   select ${entity}::text as entity, id, updated_at, synced_at, ${fields} as fields from ${table}

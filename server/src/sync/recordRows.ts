@@ -1,12 +1,21 @@
 import { and, type Column, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Cipher } from '../crypto/cipher.js';
-import { toJsonValue } from '../database/columns.js';
 import type { Queryable } from '../database/database.js';
+import { selectJson } from '../database/selectJson.js';
 import { ENTITIES } from './entities.js';
 import { ENTITY_NAMES, type EntityName } from './enums.js';
 import type { Fields } from './records.js';
-import { accountSettings, flagEvents, gearItems, kitItems, kits, shootItems, shoots } from './tables.js';
+import {
+  accountSettings,
+  flagEvents,
+  gearItems,
+  kitItems,
+  kits,
+  shootItems,
+  shoots,
+  type tombstones,
+} from './tables.js';
 
 /** One user's records, as one transaction sees them. */
 export type RecordScope = { transaction: Queryable; cipher: Cipher; ownerId: string };
@@ -20,6 +29,8 @@ export const ENTITY_TABLES = {
   shootItem: shootItems,
   flagEvent: flagEvents,
 } satisfies Record<EntityName, PgTable>;
+
+export type SyncedTable = (typeof ENTITY_TABLES)[EntityName] | typeof tombstones;
 
 export const mapByEntity = <Value>(createValue: (entity: EntityName) => Value) =>
   Object.fromEntries(ENTITY_NAMES.map((entity) => [entity, createValue(entity)])) as Record<
@@ -37,13 +48,10 @@ export const hasOwner = (table: { ownerId: Column }) => eq(table.ownerId, sql.pl
 export const hasOwnerAndAnyId = (table: { ownerId: Column }, column: Column) =>
   and(hasOwner(table), sql`${column} = any(${sql.placeholder('ids')})`);
 
-/** Selects a record's fields as one JSON value, which decodes several times faster than a column each. */
 export function selectFields(entity: EntityName): SQL<Fields> {
   const { immutableFields, fields, serverFields } = ENTITIES[entity];
-  const values = Object.keys({ ...immutableFields, ...fields, ...serverFields }).map(
-    (name) => sql`${toJsonValue(getColumn(ENTITY_TABLES[entity], name))} as ${sql.identifier(name)}`,
-  );
-  return sql`(select row_to_json(fields) from (select ${sql.join(values, sql`, `)}) as fields)`;
+  const names = Object.keys({ ...immutableFields, ...fields, ...serverFields });
+  return selectJson(Object.fromEntries(names.map((name) => [name, getColumn(ENTITY_TABLES[entity], name)])));
 }
 
 export function convertLockboxCode(

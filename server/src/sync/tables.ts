@@ -49,16 +49,25 @@ const childOwnerColumn = () => uuid('owner_id').notNull();
 
 type KeyColumns = { ownerId: AnyPgColumn; id: AnyPgColumn; syncedAt: AnyPgColumn };
 
+/**
+ * The predicate holds for every row. It limits the index to queries that compare `column`: without it,
+ * a lookup by id or a foreign key check can be planned as a scan of all the owner's rows in this index.
+ */
+const ownerIndex = (name: string, ownerId: AnyPgColumn, column: AnyPgColumn) =>
+  index(`${name}_index`)
+    .on(ownerId, column)
+    .where(sql`${column} is not null`);
+
 const syncIndexes = (tableName: string, table: KeyColumns) => [
   primaryKey({ columns: [table.ownerId, table.id] }),
-  index(`${tableName}_synced_index`).on(table.ownerId, table.syncedAt),
+  ownerIndex(`${tableName}_synced`, table.ownerId, table.syncedAt),
 ];
 
 const parentKey = (name: string, columns: [AnyPgColumn, AnyPgColumn], parent: KeyColumns) => [
   foreignKey({ name: `${name}_fk`, columns, foreignColumns: [parent.ownerId, parent.id] }).onDelete(
     'cascade',
   ),
-  index(`${name}_index`).on(...columns),
+  ownerIndex(name, ...columns),
 ];
 
 export const accountSettings = pgTable(
@@ -204,7 +213,7 @@ export const tombstones = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.id, table.entity] }),
-    index('tombstones_synced_index').on(table.ownerId, table.syncedAt),
+    ownerIndex('tombstones_synced', table.ownerId, table.syncedAt),
   ],
 );
 
