@@ -1,5 +1,5 @@
 import { and, eq, ne, sql, sum } from 'drizzle-orm';
-import { createUnauthorizedError } from '../auth/sessions.js';
+import { createAccountDeletedError } from '../auth/sessions.js';
 import { users } from '../auth/tables.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/ApiError.js';
@@ -19,7 +19,7 @@ const reserveQuota = ({ database, photoQuotaBytes }: Dependencies, key: PhotoKey
       .from(users)
       .where(eq(users.id, key.ownerId))
       .for('no key update');
-    if (!user) throw createUnauthorizedError();
+    if (!user) throw createAccountDeletedError();
 
     const [usage] = await transaction
       .select({ byteCount: sum(photos.byteCount).mapWith(Number) })

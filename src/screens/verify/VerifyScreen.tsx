@@ -1,45 +1,89 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
 import { Button } from '../../components/button/Button';
+import { Notice } from '../../components/notice/Notice';
 import { DeletedScreen } from '../../components/screen/DeletedScreen';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { TextSheet } from '../../components/text-sheet/TextSheet';
-import { packItem } from '../../features/packing/packingChanges';
-import { useCommit } from '../../hooks/useCommit';
+import type { ShootItem } from '../../features/records/types';
+import { getSerial } from '../../features/verify/serial';
+import { useUploadState } from '../../hooks/useAccountPhotos';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { overrideReasonSchema } from '../../validation/overrideReasonSchema';
+import { PhotoFrame } from './PhotoFrame';
+import { useVerification } from './useVerification';
+import { VerifyActions } from './VerifyActions';
+import { VerifyResult } from './VerifyResult';
 
-export const VerifyScreen = ({ navigation, route }: ScreenProps<'Verify'>) => {
-  const commit = useCommit();
-  const item = useRecords((records) => records.get('shootItem', route.params.shootItemId));
+const Verify = ({ item }: { item: ShootItem }) => {
+  const navigation = useAppNavigation();
+  const serial = useRecords((records) => getSerial(records.get('gearItem', item.gearId)));
+  const isQuotaExceeded = useUploadState((state) => state.isQuotaExceeded);
   const [isOverriding, setIsOverriding] = useState(false);
-  if (!item) return <DeletedScreen noun="item" />;
+  const [isDone, setIsDone] = useState(false);
+  const finish = () => setIsDone(true);
+  const flow = useVerification(item, finish);
 
-  const override = (overrideReason: string) => {
-    const verification = {
-      verifyResult: 'mismatch_override',
-      overrideReason,
-      verifiedPhotoPath: null,
-    } as const;
-    const isSaved = commit((records) => packItem(records, item.id, { verification }));
-    if (isSaved) navigation.goBack();
+  // Leaving in an effect lets the override sheet close first, and makes a double tap leave once.
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
+
+  const override = (reason: string) => {
+    const isSaved = flow.override(reason);
+    if (isSaved) finish();
     return isSaved;
   };
 
   return (
     <Screen
       title="Verify"
-      actions={<Button label="Override with a reason" onPress={() => setIsOverriding(true)} />}
+      actions={
+        flow.serialCandidates ? (
+          <Button label="Not now" onPress={finish} />
+        ) : (
+          <VerifyActions
+            item={item}
+            flow={flow}
+            hasSerial={!!serial}
+            onOverride={() => setIsOverriding(true)}
+          />
+        )
+      }
     >
-      <ScrollContent>
-        <AppText variant="heading">{item.nameSnapshot}</AppText>
+      <ScrollContent className="gap-3">
+        <View>
+          <AppText variant="heading" numberOfLines={2}>
+            {item.nameSnapshot}
+          </AppText>
+          {!flow.photoUri && (
+            <AppText tone="muted">
+              {serial ? 'Photograph the serial label.' : 'No serial on file, so a photo is enough.'}
+            </AppText>
+          )}
+        </View>
+        <PhotoFrame
+          photoUri={flow.photoUri}
+          cameraProblem={flow.cameraProblem}
+          category={item.categorySnapshot}
+        />
+        <VerifyResult item={item} flow={flow} serial={serial} />
+        {isQuotaExceeded && (
+          <Notice message="Your photo storage is full. New photos stay on this phone until you delete old shoots." />
+        )}
       </ScrollContent>
       {isOverriding && (
         <TextSheet
           title="Override"
-          field={{ label: 'Reason' }}
+          field={{
+            label: 'Reason',
+            placeholder: 'Label is worn off',
+            hint: "It is kept in this shoot's report.",
+          }}
           initialText=""
           schema={overrideReasonSchema}
           saveLabel="Pack anyway"
@@ -49,4 +93,9 @@ export const VerifyScreen = ({ navigation, route }: ScreenProps<'Verify'>) => {
       )}
     </Screen>
   );
+};
+
+export const VerifyScreen = ({ route }: ScreenProps<'Verify'>) => {
+  const item = useRecords((records) => records.get('shootItem', route.params.shootItemId));
+  return item ? <Verify key={item.id} item={item} /> : <DeletedScreen noun="item" />;
 };
