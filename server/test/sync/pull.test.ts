@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { LIMITS } from '../../src/limits.js';
 import { PULL_PAGE_SIZE } from '../../src/sync/pullRecords.js';
 import {
@@ -12,6 +12,7 @@ import {
   findRecord,
   getTimeAt,
 } from '../support/builders.js';
+import { lockKit, waitForBlockedQueries } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { signUp, dependencies } = await startTestServer();
@@ -33,28 +34,6 @@ async function pushMoreThanOnePage(push) {
     await push(buildWrite(1, ...creates.slice(start, start + LIMITS.changesPerWrite)));
   return creates;
 }
-
-/** Blocks every push that changes the kit until `unlock` is called. */
-async function lockKit(kit) {
-  const client = await pool.connect();
-  await client.query('begin');
-  await client.query('select from kits where id = $1 for update', [kit.id]);
-  return async function unlock() {
-    await client.query('commit');
-    client.release();
-  };
-}
-
-const waitForBlockedQueries = (expectedCount) =>
-  vi.waitUntil(
-    async () => {
-      const { rowCount } = await pool.query(
-        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-      );
-      return rowCount === expectedCount;
-    },
-    { timeout: 30_000 },
-  );
 
 it('returns only what changed after the cursor', async () => {
   const { push, pull } = await signUp();
@@ -150,11 +129,11 @@ it('a transaction that commits late is still pulled', async () => {
   const { push, pull } = await signUp();
   const [kit, lateGear, nextGear] = [buildKit(), buildGear(), buildGear()];
   await push(buildWrite(1, kit));
-  const unlock = await lockKit(kit);
+  const unlock = await lockKit(pool, kit);
   const latePush = push(buildWrite(2, lateGear, buildUpdate(kit, { name: 'Wedding' })));
-  await waitForBlockedQueries(1);
+  await waitForBlockedQueries(pool, 1);
   const nextPush = push(buildWrite(3, nextGear));
-  await waitForBlockedQueries(2);
+  await waitForBlockedQueries(pool, 2);
   const pageBeforeCommit = await pull();
 
   await unlock();
