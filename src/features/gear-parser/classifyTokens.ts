@@ -1,70 +1,60 @@
 import type { GearCategory } from '../records/types';
-import { isCommonFocalLength, isTStop } from './lensNotation';
-import type { Token, TokenKind } from './tokenize';
+import { isTStop } from './lensNotation';
+import { findLastToken, type Token } from './token';
 
 export type Classification = { category: GearCategory; highValue: boolean };
 
-/** An accessory of one of these does not share its category. */
-const DEVICE_CATEGORIES: (GearCategory | undefined)[] = ['camera', 'lens', 'drone'];
+/** The accessories of a device do not share its category. */
+const isDevice = ({ category }: Token) =>
+  category === 'camera' || category === 'lens' || category === 'drone';
 
-const isDevice = ({ category }: Token) => DEVICE_CATEGORIES.includes(category);
-
-function findLast(tokens: readonly Token[], ...kinds: TokenKind[]): Token | undefined {
-  return tokens.filter((token) => kinds.includes(token.kind)).pop();
+/** "XLR adapter" is audio and "Godox transmitter" is lighting, but "Canon adapter" stays a lens adapter. */
+function getDependentCategory(tokens: readonly Token[], noun: Token): GearCategory | undefined {
+  const precedingTokens = tokens.slice(0, tokens.indexOf(noun));
+  // Makers of every kind of accessory sell lens adapters.
+  const brand = noun.category === 'lens' ? undefined : findLastToken(precedingTokens, 'brand');
+  const qualifier = findLastToken(precedingTokens, 'noun', 'weakNoun', 'model') ?? brand;
+  return qualifier && !isDevice(qualifier) ? qualifier.category : noun.category;
 }
 
 function getNounCategory(tokens: readonly Token[], noun: Token, model: Token | undefined) {
-  if (noun.kind === 'dependentNoun') {
-    const qualifiers = tokens.slice(0, tokens.indexOf(noun));
-    const qualifier = findLast(qualifiers, 'noun', 'model') ?? findLast(qualifiers, 'brand');
-    const isLensAdapter = noun.category === 'lens' && qualifier?.kind === 'brand';
-    return qualifier && !isDevice(qualifier) && !isLensAdapter ? qualifier.category : noun.category;
-  }
-  // "Mavic 3 camera" is a drone, and "camera LP-E6" a battery.
-  const yieldsToModel =
-    model && isDevice(noun) && (model.category === 'drone' || tokens.indexOf(model) > tokens.indexOf(noun));
-  return yieldsToModel && noun.category !== 'lens' ? model.category : noun.category;
+  if (noun.kind === 'dependentNoun') return getDependentCategory(tokens, noun);
+  if (!model || noun.category === 'lens' || !isDevice(noun)) return noun.category;
+  // "Mavic 3 camera" is a drone, and "camera LP-E6" is a battery.
+  const yieldsToModel = model.category === 'drone' || tokens.indexOf(model) > tokens.indexOf(noun);
+  return yieldsToModel ? model.category : noun.category;
 }
 
-/** The evidence from strongest to weakest: noun, accessory model, lens notation, device model, brand. */
+/** Goes through the evidence from the strongest to the weakest. */
 function getCategory(tokens: readonly Token[]): GearCategory | undefined {
-  const models = tokens.filter((token) => token.kind === 'model');
-  const model = models.find((token) => token.category !== 'camera') ?? models[0];
-  const noun = findLast(tokens, 'noun', 'dependentNoun');
+  const models = tokens.filter(({ kind }) => kind === 'model');
+  const model = models.find(({ category }) => category !== 'camera') ?? models[0];
+  const noun = findLastToken(tokens, 'noun', 'dependentNoun');
   if (noun) return getNounCategory(tokens, noun, model);
-
-  const weakNoun = findLast(tokens, 'weakNoun');
-  const brand = tokens.find((token) => token.kind === 'brand');
-  const hasAperture = findLast(tokens, 'aperture') !== undefined;
-  if (hasAperture) return 'lens';
-  if (
-    weakNoun?.category === 'media' &&
-    weakNoun === tokens[tokens.length - 1] &&
-    (!model || weakNoun.folded !== 'film' || model.brand === 'Fujifilm')
-  )
-    return 'media';
+  if (findLastToken(tokens, 'aperture')) return 'lens';
   if (model && model.category !== 'camera') return model.category;
-  if (findLast(tokens, 'focalLength'))
-    return brand?.category === 'other' || (brand?.category === 'media' && brand.brand !== 'Samsung')
-      ? brand.category
-      : 'lens';
+
+  const weakNoun = findLastToken(tokens, 'weakNoun');
+  const brand = tokens.find(({ kind }) => kind === 'brand');
+  // "Instax film", "R6 cards"
+  const endsWithMedia = weakNoun?.category === 'media' && weakNoun === tokens[tokens.length - 1];
+  if (endsWithMedia && weakNoun.key.length > 3) return 'media';
+  // The millimeters of "Tiffen 82mm" are a filter thread.
+  if (findLastToken(tokens, 'focalLength')) return brand?.category === 'other' ? 'other' : 'lens';
   if (model) return model.category;
-  if (weakNoun && (!brand || isDevice(brand))) return weakNoun.category;
-  if (brand) return brand.category;
-  const hasMount = findLast(tokens, 'mount', 'cinemaMarker') !== undefined;
-  return hasMount && tokens.some(({ folded }) => isCommonFocalLength(folded)) ? 'lens' : undefined;
+  return weakNoun && (!brand || isDevice(brand)) ? weakNoun.category : brand?.category;
 }
 
 /** Cameras, drones and cinema lenses are high-value. */
 export function classifyAs(category: GearCategory, tokens: readonly Token[]): Classification {
   const isCinemaLens =
     category === 'lens' &&
-    !tokens.some(({ kind }) => kind === 'dependentNoun') &&
+    !findLastToken(tokens, 'dependentNoun') &&
     tokens.some((token) => token.isCinemaLens || isTStop(token.folded));
   return { category, highValue: category === 'camera' || category === 'drone' || isCinemaLens };
 }
 
-/** Returns `undefined` if the catalog recognizes nothing in `tokens`, which are the tokens of one name. */
+/** Classifies the tokens of one name. Returns `undefined` if the catalog recognizes none of them. */
 export function classifyTokens(tokens: readonly Token[]): Classification | undefined {
   const category = getCategory(tokens);
   return category && classifyAs(category, tokens);

@@ -4,7 +4,7 @@ const MILLIMETERS = /(?:^|[a-z/-])\d{1,4}(?:\.\d)?mm/;
 const ZOOM_RANGE = /^(?:[a-z]{1,3}-?s?|\d(?:\.\d)?\/)?(\d{1,3})-(\d{2,3})(?:$|[/lfgs])/;
 const FOCAL_LENGTH_WITH_APERTURE = /^[a-z]{0,3}\d{2,3}(?:\/f?|f\/?)\d(?!\d)|^\d(?:\.\d\d?)?\/\d{2,3}/;
 const FOCAL_LENGTH_WITH_SERIES =
-  /^(?:rf|ef|fe|xf|gf|xcd)-?\d\d$|^(?:rf|ef|fe)\d{2,3}l?$|^\d{2,3}(?:gm|art)$|^(?:50|85|100|135)l$/;
+  /^(?:rf|ef|fe|xf|gf|xcd)-?\d\d$|^(?:rf|ef|fe|gf)\d{2,3}l?$|^\d{2,3}(?:gm|art)$|^(?:50|85|100|135)l$/;
 const EXPLICIT_APERTURE = /^(?:f\/\d|[ft]\/?\d\.\d|1:\d\.\d)/;
 const APERTURE = /^(?:(?:[ft]\/?|1:)\d{1,2}(?:\.\d\d?)?|\d\.\d\d?)(?:-\d(?:\.\d)?)?(?:[dglse]|gm)?$/;
 const T_STOP = /(?:^|mm)t\/?\d(?:\.\d|$)/;

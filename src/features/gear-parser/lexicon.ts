@@ -3,27 +3,21 @@ import { AUDIO } from './catalog/audio';
 import { BRAND_ALIASES } from './catalog/brandAliases';
 import { CAMERAS } from './catalog/cameras';
 import { DRONES } from './catalog/drones';
-import {
-  ACRONYMS,
-  COUNTING_UNITS,
-  GRAMMAR,
-  MEASUREMENT_UNITS,
-  MODIFIERS,
-  QUANTITY_WORDS,
-  TOPICS,
-} from './catalog/grammar';
+import { COUNTING_UNITS, GRAMMAR, MODIFIERS, QUANTITY_WORDS, TOPICS } from './catalog/grammar';
 import { CINEMA_LENS_MARKERS, CINEMA_LENSES, LENS_MOUNTS, LENSES } from './catalog/lenses';
 import { LIGHTING } from './catalog/lighting';
 import { MEDIA } from './catalog/media';
 import { OTHER } from './catalog/other';
 import { POWER } from './catalog/power';
 import { SUPPORT } from './catalog/support';
+import { ORDINARY_WORDS, TRAITS } from './catalog/traits';
 import type { CategoryCatalog, TermList } from './catalog/types';
 import { pluralize } from './inflection';
 import { createSpellingIndex, type SpellingIndex } from './spelling';
 import { foldText } from './words';
 
 export type GrammarKind = keyof typeof GRAMMAR;
+export type Trait = keyof typeof TRAITS;
 type GearKind = 'brand' | 'model' | 'noun' | 'dependentNoun' | 'weakNoun';
 type OtherKind = 'mount' | 'cinemaMarker' | 'topic' | 'modifier' | 'quantity' | 'countingUnit';
 
@@ -41,8 +35,7 @@ export type Lexicon = {
   termsByBrand: Map<string, Map<string, Term>>;
   /** The first `PREFIX_LENGTH` characters of every key, with digits as `#`. They end most lookups early. */
   prefixes: Set<string>;
-  measurementUnits: Set<string>;
-  acronyms: Set<string>;
+  keysByTrait: Map<string, Set<string>>;
   spelling: SpellingIndex;
 };
 
@@ -61,8 +54,6 @@ export const CATALOGS = [
   OTHER,
 ];
 
-const MIN_PLURAL_LENGTH = 3;
-
 function expandAlternatives(pattern: string): string[] {
   const start = pattern.indexOf('(');
   if (start < 0) return [pattern];
@@ -76,7 +67,7 @@ function expandAlternatives(pattern: string): string[] {
 export const listTerms = (list: TermList = ''): string[] =>
   list === '' ? [] : list.split(/,\s*/).flatMap(expandAlternatives);
 
-const toKey = (text: string) => foldText(text).replace(/[^a-z0-9#]/g, '');
+export const toKey = (text: string) => foldText(text).replace(/[^a-z0-9#]/g, '');
 
 function createLexicon(): Lexicon {
   const terms = new Map<string, Term>();
@@ -90,7 +81,7 @@ function createLexicon(): Lexicon {
       const key = toKey(text);
       target.set(key, term);
       prefixes.add(key.slice(0, PREFIX_LENGTH).replace(/\d/g, '#'));
-      if (!pluralTerm || key.length < MIN_PLURAL_LENGTH || !/[a-z]{2}$/.test(key)) continue;
+      if (!pluralTerm || !/[a-z]{2}$/.test(key)) continue;
       const pluralKey = pluralize(key);
       if (!target.has(pluralKey)) target.set(pluralKey, pluralTerm);
       if (key.length < PREFIX_LENGTH) prefixes.add(pluralKey.slice(0, PREFIX_LENGTH).replace(/\d/g, '#'));
@@ -137,9 +128,13 @@ function createLexicon(): Lexicon {
     terms,
     termsByBrand,
     prefixes,
-    measurementUnits: new Set(listTerms(MEASUREMENT_UNITS)),
-    acronyms: new Set(listTerms(ACRONYMS)),
-    spelling: createSpellingIndex(foldText(gearText)),
+    keysByTrait: new Map(
+      Object.entries(TRAITS).map(([trait, list]) => [trait, new Set(listTerms(list).map(toKey))]),
+    ),
+    spelling: createSpellingIndex(
+      foldText(gearText),
+      [ORDINARY_WORDS, TOPICS, MODIFIERS, ...Object.values(GRAMMAR)].join(),
+    ),
   };
 }
 
@@ -147,3 +142,6 @@ let lexicon: Lexicon | undefined;
 
 /** Builds the indexes on first use, so that importing the parser costs nothing at start-up. */
 export const getLexicon = (): Lexicon => (lexicon ??= createLexicon());
+
+export const hasTrait = (key: string | undefined, trait: Trait): boolean =>
+  key !== undefined && getLexicon().keysByTrait.get(trait)?.has(key) === true;

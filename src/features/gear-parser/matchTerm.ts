@@ -5,7 +5,7 @@ export type Atom = { text: string; shape: string; isNumber: boolean };
 
 export type MatchableWord = { atoms: Atom[]; isFocalLength: boolean };
 
-export type TermMatch = { term: Term; wordCount: number; endsInsideWord: boolean };
+export type TermMatch = { term: Term; key: string; wordCount: number; endsInsideWord: boolean };
 
 const MAX_KEY_LENGTH = 28;
 const MAX_WORD_COUNT = 5;
@@ -61,7 +61,8 @@ export function matchTerm(
       // "Panasonic S5" does not start with a plural.
       if (term.isPlural && atomIndex === 0 && atom.text.length === 1) continue;
       const endsInsideWord = atomIndex < word.atoms.length - 1;
-      if (!endsInsideWord || canEndInsideWord(term, key, shape)) match = { term, wordCount, endsInsideWord };
+      if (!endsInsideWord || canEndInsideWord(term, key, shape))
+        match = { term, key, wordCount, endsInsideWord };
     }
   }
   return match;

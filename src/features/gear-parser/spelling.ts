@@ -1,50 +1,62 @@
-/** The catalog's words by first letter and length. People rarely mistype the first letter. */
-export type SpellingIndex = Map<string, string[]>;
+export type SpellingIndex = {
+  /** The catalog's words by first letter and length. People rarely mistype the first letter. */
+  buckets: Map<string, string[]>;
+  /** The catalog's words with doubled letters collapsed, so that "baterry" finds "battery". */
+  wordsByCollapsedForm: Map<string, string>;
+  correctWords: Set<string>;
+};
 
-/** Shorter words are one edit away from too many ordinary words ("flask", "drove"): only a swap counts. */
+const WORD = /[a-z]{4,}/g;
+
+/** Shorter words are one edit away from too many ordinary words ("flask", "drove"), so only a swap counts. */
 const MIN_EDITABLE_LENGTH = 6;
 
 const getBucketKey = (word: string, length: number) => word.charAt(0) + length;
+const collapseDoubledLetters = (word: string) => word.replace(/(.)\1/g, '$1');
 
-export function createSpellingIndex(text: string): SpellingIndex {
-  const index: SpellingIndex = new Map();
-  for (const word of new Set(text.match(/[a-z]{4,}/g))) {
+/** Corrections lead to the words of `targetText`. The words of `otherText` are never corrected. */
+export function createSpellingIndex(targetText: string, otherText: string): SpellingIndex {
+  const targetWords = new Set(targetText.match(WORD));
+  const buckets = new Map<string, string[]>();
+  const wordsByCollapsedForm = new Map<string, string>();
+  for (const word of targetWords) {
     const key = getBucketKey(word, word.length);
-    const bucket = index.get(key);
+    const bucket = buckets.get(key);
     if (bucket) bucket.push(word);
-    else index.set(key, [word]);
+    else buckets.set(key, [word]);
+    if (word.length > 4) wordsByCollapsedForm.set(collapseDoubledLetters(word), word);
   }
-  return index;
+  return {
+    buckets,
+    wordsByCollapsedForm,
+    correctWords: new Set([...targetWords, ...(otherText.match(WORD) ?? [])]),
+  };
 }
 
+/** Whether one swap, insertion, deletion or substitution turns `word` into `typed`. */
 function isTypoOf(typed: string, word: string): boolean {
   let index = 1;
   while (index < typed.length && typed[index] === word[index]) index++;
   const isSwap = typed[index] === word[index + 1] && typed[index + 1] === word[index];
   if (isSwap && typed.slice(index + 2) === word.slice(index + 2)) return true;
-  if (typed.length > word.length && typed[index] === typed[index - 1]) {
-    return typed.slice(index + 1) === word.slice(index);
-  }
   if (word.length < MIN_EDITABLE_LENGTH) return false;
   const typedRest = typed.slice(typed.length < word.length ? index : index + 1);
   return typedRest === word.slice(typed.length > word.length ? index : index + 1);
 }
 
 function findCorrection(index: SpellingIndex, typed: string): string | undefined {
+  if (index.correctWords.has(typed)) return typed;
+  let correction = index.wordsByCollapsedForm.get(collapseDoubledLetters(typed));
   for (const length of [typed.length, typed.length + 1, typed.length - 1]) {
-    const bucket = index.get(getBucketKey(typed, length));
-    if (bucket?.includes(typed)) return typed;
-    const word = bucket?.find((candidate) => isTypoOf(typed, candidate));
-    if (word) return word;
+    correction ??= index.buckets.get(getBucketKey(typed, length))?.find((word) => isTypoOf(typed, word));
   }
-  return undefined;
+  return correction;
 }
 
-/** Returns the catalog word that is one edit away from `typed`, or else `typed`. */
+/** Returns the catalog word that `typed` is a typo of, or else `typed`. */
 export function correctSpelling(index: SpellingIndex, typed: string): string {
-  if (!/^[a-z]{4,16}$/.test(typed) || /(?:ed|ing)$/.test(typed)) return typed;
-  const correction = findCorrection(index, typed);
-  if (correction) return typed === `${correction}s` ? typed : correction;
-  const singular = typed.endsWith('s') && findCorrection(index, typed.slice(0, -1));
-  return singular ? `${singular}s` : typed;
+  if (!/^[a-z]{4,16}$/.test(typed) || /(?:ed|ing|ly)$/.test(typed)) return typed;
+  const singular = typed.endsWith('s') ? findCorrection(index, typed.slice(0, -1)) : undefined;
+  if (singular && !index.correctWords.has(typed)) return singular.endsWith('s') ? singular : `${singular}s`;
+  return findCorrection(index, typed) ?? typed;
 }

@@ -1,7 +1,8 @@
-import type { Token, TokenKind } from './tokenize';
-import { isGearToken, isIdentifier, isNameToken, isNoun } from './tokenKinds';
+import { hasTrait } from './lexicon';
+import { startsNewItem } from './startsNewItem';
+import { hasKind, isNameToken, type Token, type TokenKind } from './token';
 
-/** A run of name tokens, with what the surrounding grammar says about it. */
+/** A run of name tokens, with what the grammar around it says about it. */
 export type Phrase = {
   tokens: Token[];
   /** The last token before the phrase that is not a determiner or a quantity. */
@@ -9,9 +10,15 @@ export type Phrase = {
   /** The first token after the phrase that is not its quantity. */
   closer: Token | undefined;
   quantity: number | undefined;
+  /** Whether the quantity was "a pair of". */
+  isPair: boolean;
   hasDeterminer: boolean;
   isNegated: boolean;
 };
+
+type Prefix = Pick<Phrase, 'quantity' | 'isPair' | 'hasDeterminer'>;
+
+const EMPTY_PREFIX: Prefix = { quantity: undefined, isPair: false, hasDeterminer: false };
 
 /** These end the scope of a negation. "No drone or gimbal" continues it. */
 const CLAUSE_ENDS = new Set<TokenKind>([
@@ -27,123 +34,105 @@ const CLAUSE_ENDS = new Set<TokenKind>([
   'subject',
 ]);
 
-/** Between an item and its trailing quantity: "batteries (4)", "batteries: 4", "batteries - qty 4". */
-const QUANTITY_LINKS = new Set<TokenKind>(['open', 'colon', 'dash', 'countingUnit', 'determiner', 'comma']);
+/** These can stand between an item and its trailing quantity: "batteries (4)", "batteries - qty 4". */
+const QUANTITY_LINKS = new Set<TokenKind>(['open', 'colon', 'dash', 'comma', 'countingUnit', 'determiner']);
 
-/** "Leaving the drone and the gimbal at home" negates both. */
-const LIST_NEGATION = /^(?:leav|left|skip|sold|ditch|without|except|dont|do not|don't|won't|wont|not)/;
+const createImpliedComma = (): Token => ({ kind: 'comma', text: '', folded: '', key: '' });
 
-/** Whether `token` starts another item although nothing separates it: "a7iv 24-70", "tripod Canon R6". */
-function startsNewItem(tokens: Token[], token: Token): boolean {
-  if (!isGearToken(token)) return false;
-  const previous = tokens.filter(isGearToken).pop();
-  if (!previous) return false;
-  const model = tokens.find(({ kind }) => kind === 'model');
-  const hasFocalLength = tokens.some(({ kind }) => kind === 'focalLength');
-  switch (token.kind) {
-    case 'brand':
-      return (
-        (token.brand !== previous.brand &&
-          (model !== undefined ||
-            (isNoun(previous) && (previous.category !== token.category || tokens.some(isIdentifier)))) &&
-          !hasFocalLength) ||
-        (hasFocalLength && token.category !== 'camera')
-      );
-    case 'focalLength':
-      return (
-        hasFocalLength ||
-        (model?.category === 'camera' && !/67|645|gfx|eos$/.test(model.folded)) ||
-        model?.category === 'drone'
-      );
-    case 'model':
-      return previous.kind === 'model'
-        ? previous.brand !== token.brand && previous.category !== token.category && token.category !== 'power'
-        : hasFocalLength && token.category !== 'lens';
-    default:
-      return (
-        isNoun(previous) &&
-        token.kind === 'noun' &&
-        previous.isPlural === true &&
-        previous.category !== token.category
-      );
+/** Whether the quantity at `index` counts the phrase before it. */
+function isTrailingQuantity(tokens: readonly Token[], index: number): boolean {
+  const signIndex = tokens[index - 1]?.key === 'x' ? index - 1 : index;
+  if (tokens[signIndex]?.key.startsWith('x') && isNameToken(tokens[signIndex - 1])) return true;
+  const next = tokens
+    .slice(index + 1, index + 4)
+    .find((token) => !hasKind(token, 'countingUnit', 'filler', 'determiner'));
+  return !isNameToken(next);
+}
+
+function continuesNegation(negation: Token | undefined, token: Token): boolean {
+  return !CLAUSE_ENDS.has(token.kind) || (token.key === 'and' && hasTrait(negation?.key, 'listNegation'));
+}
+
+class PhraseSplitter {
+  readonly phrases: Phrase[] = [];
+  /** The phrase that the next name token continues. */
+  private openPhrase: Phrase | undefined;
+  /** The phrase that a trailing quantity or an exclusion applies to. */
+  private lastPhrase: Phrase | undefined;
+  private opener: Token | undefined;
+  private prefix = EMPTY_PREFIX;
+  private negation: Token | undefined;
+
+  readName(token: Token, next: Token | undefined) {
+    if (this.openPhrase && startsNewItem(this.openPhrase.tokens, token, next))
+      this.readGrammar(createImpliedComma());
+    if (this.openPhrase) {
+      this.openPhrase.tokens.push(token);
+    } else if (token.kind !== 'filler') {
+      const { opener, negation, prefix } = this;
+      this.openPhrase = {
+        ...prefix,
+        tokens: [token],
+        opener,
+        closer: undefined,
+        isNegated: negation !== undefined,
+      };
+      this.lastPhrase = this.openPhrase;
+      this.phrases.push(this.openPhrase);
+      this.prefix = EMPTY_PREFIX;
+    }
+  }
+
+  readTrailingQuantity(token: Token) {
+    // "One" after an item is a pronoun.
+    if (this.lastPhrase && token.key !== 'one') this.lastPhrase.quantity ??= token.quantity;
+    this.openPhrase = undefined;
+    this.opener = createImpliedComma();
+  }
+
+  /** Reads a determiner, a quantity or a counting unit. After a name it starts the next item. */
+  readPrefix(token: Token) {
+    if (this.openPhrase && token.kind !== 'countingUnit')
+      this.opener = this.openPhrase.closer = createImpliedComma();
+    this.openPhrase = undefined;
+    this.prefix = {
+      quantity: token.quantity ?? this.prefix.quantity,
+      isPair: token.key === 'pairof',
+      hasDeterminer: true,
+    };
+  }
+
+  readGrammar(token: Token) {
+    if (this.lastPhrase) {
+      this.lastPhrase.closer ??= token;
+      this.lastPhrase.isNegated ||= token.kind === 'exclusion';
+    }
+    if (!QUANTITY_LINKS.has(token.kind)) this.lastPhrase = undefined;
+    this.openPhrase = undefined;
+    // "(2) batteries" keeps its quantity.
+    if (token.kind !== 'close') this.prefix = EMPTY_PREFIX;
+    this.opener = token;
+    if (token.kind === 'negation') this.negation = token;
+    else if (!continuesNegation(this.negation, token)) this.negation = undefined;
+  }
+
+  get acceptsTrailingQuantity() {
+    return this.lastPhrase !== undefined;
   }
 }
 
-/** Whether the quantity at `index` counts the phrase before it, because no name follows. */
-function isTrailingQuantity(tokens: Token[], index: number, isAdjacent: boolean): boolean {
-  if (isAdjacent && tokens[index]!.folded.startsWith('x')) return true;
-  const next = tokens
-    .slice(index + 1, index + 4)
-    .find(({ kind }) => kind !== 'countingUnit' && kind !== 'filler' && kind !== 'determiner');
-  return !next || !isNameToken(next);
-}
-
-export function splitPhrases(tokens: Token[]): Phrase[] {
-  const phrases: Phrase[] = [];
-  let current: Phrase | undefined;
-  /** The phrase that a trailing quantity or an exclusion would apply to. */
-  let preceding: Phrase | undefined;
-  let opener: Token | undefined;
-  let quantity: number | undefined;
-  let hasDeterminer = false;
-  let negation: Token | undefined;
-
+export function splitPhrases(tokens: readonly Token[]): Phrase[] {
+  const splitter = new PhraseSplitter();
   tokens.forEach((token, index) => {
-    if (isNameToken(token)) {
-      if (current && startsNewItem(current.tokens, token)) {
-        opener = current.closer = { kind: 'comma', text: ',', folded: ',' };
-        current = undefined;
-      }
-      if (!current && token.kind === 'filler') return;
-      if (!current) {
-        current = preceding = {
-          tokens: [],
-          opener,
-          closer: undefined,
-          quantity,
-          hasDeterminer,
-          isNegated: negation !== undefined,
-        };
-        phrases.push(current);
-        quantity = undefined;
-        hasDeterminer = false;
-      }
-      current.tokens.push(token);
-      return;
-    }
-
-    const ended = current;
-    current = undefined;
-    if (token.kind === 'quantity' && preceding && isTrailingQuantity(tokens, index, ended !== undefined)) {
-      const isPronoun = token.folded === 'one' || token.folded === 'both';
-      if (!isPronoun) preceding.quantity ??= token.quantity;
-      opener = { kind: 'comma', text: ',', folded: ',' };
-      return;
-    }
-    if (preceding) preceding.closer ??= token;
-    if (token.kind === 'exclusion' && preceding) preceding.isNegated = true;
-    if (!QUANTITY_LINKS.has(token.kind)) preceding = undefined;
-
-    if (token.kind === 'quantity' || token.kind === 'determiner' || token.kind === 'countingUnit') {
-      if (token.kind === 'quantity')
-        quantity =
-          token.folded === 'pair of' && tokens[index + 1]?.folded.endsWith('phones') ? 1 : token.quantity;
-      hasDeterminer = true;
-      // After a name, these start the next item: "for audio a Zoom H6".
-      if (ended) opener = token;
-      return;
-    }
-    if (token.kind !== 'close') {
-      quantity = undefined;
-      hasDeterminer = false;
-    }
-    opener = token;
-    if (token.kind === 'negation') negation = token;
+    if (isNameToken(token)) splitter.readName(token, tokens[index + 1]);
     else if (
-      CLAUSE_ENDS.has(token.kind) &&
-      !(token.folded === 'and' && LIST_NEGATION.test(negation?.folded ?? ''))
+      token.kind === 'quantity' &&
+      splitter.acceptsTrailingQuantity &&
+      isTrailingQuantity(tokens, index)
     )
-      negation = undefined;
+      splitter.readTrailingQuantity(token);
+    else if (hasKind(token, 'quantity', 'determiner', 'countingUnit')) splitter.readPrefix(token);
+    else splitter.readGrammar(token);
   });
-  return phrases;
+  return splitter.phrases;
 }

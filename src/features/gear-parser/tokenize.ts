@@ -1,14 +1,9 @@
 import { isExplicitAperture, isFocalLength } from './lensNotation';
-import { getLexicon, type Lexicon, type Term } from './lexicon';
+import { getLexicon, type Lexicon } from './lexicon';
 import { type MatchableWord, matchTerm, splitAtoms, type TermMatch } from './matchTerm';
 import { correctSpelling } from './spelling';
+import { hasKind, type Token, type TokenKind } from './token';
 import { splitWords, type Word } from './words';
-
-type PunctuationKind = 'comma' | 'period' | 'colon' | 'dash' | 'open' | 'close' | 'newline' | 'bullet';
-
-export type TokenKind = Term['kind'] | PunctuationKind | 'focalLength' | 'aperture' | 'number' | 'unknown';
-
-export type Token = Omit<Term, 'kind'> & Word & { kind: TokenKind; endsInsideWord?: boolean };
 
 type AnalyzedWord = Word & MatchableWord;
 
@@ -40,6 +35,9 @@ const SYMBOL_KINDS: Record<string, TokenKind> = {
   '%': 'functionWord',
   '°': 'modifier',
 };
+
+/** Not "x2", which is a quantity. */
+const MODEL_CODE = /^(?!x\d)[a-z]{1,2}-?\d/;
 
 const FOREIGN_WORD = /^[\u00c0-\u1fff\u3040-\ud7a3]/;
 
@@ -77,8 +75,21 @@ function findMatch(lexicon: Lexicon, words: AnalyzedWord[], index: number, brand
   const match = matchTerm(lexicon, words, index, brand);
   if (!match) return word.folded.includes('-') ? matchHyphenatedPart(lexicon, word) : undefined;
   // In "a 7 foot stand" and "a 1.4x extender", "a" is the article and not the start of a model.
-  const isArticle = word.folded === 'a' && match.term.category && brand === undefined;
+  const isArticle = word.folded === 'a' && match.term.category !== undefined && brand === undefined;
   return isArticle ? matchTerm(lexicon, [word], 0, brand) : match;
+}
+
+function createToken(words: AnalyzedWord[], index: number, match: TermMatch | undefined): Token {
+  const word = words[index]!;
+  let { text, folded } = word;
+  if (!match)
+    return { kind: getUnmatchedKind(word), text, folded, key: word.atoms.map((atom) => atom.text).join('') };
+  for (let offset = 1; offset < match.wordCount; offset++) {
+    text += ` ${words[index + offset]!.text}`;
+    folded += ` ${words[index + offset]!.folded}`;
+  }
+  const { kind, category, brand, quantity, isCinemaLens, isPlural } = match.term;
+  return { kind, category, brand, quantity, isCinemaLens, isPlural, text, folded, key: match.key };
 }
 
 /** Splits `text` into catalog terms, lens notation, numbers, unknown words and punctuation. */
@@ -86,25 +97,22 @@ export function tokenize(text: string): Token[] {
   const lexicon = getLexicon();
   const words = splitWords(text).map((word, index, all) => analyzeWord(lexicon, word, all[index + 1]));
   const tokens: Token[] = [];
-  let brand: string | undefined;
+  /** The maker whose name was just read. Its short codes ("X4", "T7") take precedence. */
+  let adjacentBrand: string | undefined;
+  /** The last maker that was named, for the "F2" in "Nikon FM and F2". */
+  let lastBrand: string | undefined;
 
   for (let index = 0; index < words.length;) {
-    const word = words[index]!;
-    const match = findMatch(lexicon, words, index, brand);
-    const wordCount = match?.wordCount ?? 1;
-    let { text: tokenText, folded } = word;
-    for (let offset = 1; offset < wordCount; offset++) {
-      tokenText += ` ${words[index + offset]!.text}`;
-      folded += ` ${words[index + offset]!.folded}`;
+    let match = findMatch(lexicon, words, index, adjacentBrand);
+    const startsEntry = hasKind(tokens[tokens.length - 1], 'comma', 'conjunction', 'determiner');
+    if (!match && lastBrand && startsEntry && MODEL_CODE.test(words[index]!.folded)) {
+      match = findMatch(lexicon, words, index, lastBrand);
     }
-    const token: Token = match
-      ? { ...match.term, text: tokenText, folded, endsInsideWord: match.endsInsideWord }
-      : { kind: getUnmatchedKind(word), text: tokenText, folded };
+    const token = createToken(words, index, match);
     tokens.push(token);
-    index += wordCount;
-    // A maker's short codes ("X4", "T7") are looked up only right after its name.
-    if (token.kind === 'brand') brand = token.brand;
-    else if (token.kind !== 'unknown' && token.kind !== 'modifier') brand = undefined;
+    index += match?.wordCount ?? 1;
+    if (token.kind === 'brand') adjacentBrand = lastBrand = token.brand;
+    else if (token.kind !== 'unknown' && token.kind !== 'modifier') adjacentBrand = undefined;
   }
   return tokens;
 }

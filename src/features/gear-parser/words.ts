@@ -13,6 +13,7 @@ const CONNECTORS = [
   '\\.(?=\\d)',
   '(?<=\\b[a-z])[.&]',
   '(?<=\\bb)\\+(?=w\\b)',
+  '/(?=[a-z](?![\\w-]| ?\\d| [a-z]))',
   '(?<=\\d):(?=\\d)',
   '(?<=(?:\\b|\\d|mm)[ft])/(?=\\d)',
   '(?<=\\d|mm)/(?=f?\\d(?![\\dd]| ?x| [a-z]{3}))',
@@ -20,7 +21,7 @@ const CONNECTORS = [
 ].join('|');
 
 const WORD_OR_SYMBOL = new RegExp(
-  `${LETTER_OR_DIGIT}+(?:(?:${CONNECTORS})${LETTER_OR_DIGIT}+)*(?:(?<=\\d)["'])?|\\n|[^\\s"'\\ufe0f]`,
+  `${LETTER_OR_DIGIT}+(?:(?:${CONNECTORS})${LETTER_OR_DIGIT}+)*(?:(?<=\\d)["']|(?<=\\b(?:t|[df]?a|dfa|f))\\*)?|\\n|[^\\s"'\\ufe0f]`,
   'gi',
 );
 
@@ -34,6 +35,11 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/α/g, 'a'],
   [/ƒ/g, 'f'],
   [/[®™\u0300-\u036f\u200b-\u200d]/g, ''],
+  [/\bf ?= ?(?=\d)|\*(?=ist\b)/gi, ''],
+  [/ ?\| ?(?=(?:art|contemporary|sports?|[acs])(?![\w-]))/gi, ' '],
+  [/[([](if|[dg]|typ \d{3})[)\]]/gi, '$1'],
+  [/\b(asph|mk|approx|vs)\./gi, '$1 '],
+  [/\b(?:e\.g|i\.e)\./gi, ':'],
   [/\bw\/o\b/gi, 'without '],
   [/\bw\//gi, 'with '],
   [/(^|\n) {0,8}\d\d?[.)](?!\d)/g, '$1•'],

@@ -1,5 +1,7 @@
 import type { CategoryCatalog } from './types';
 
+const OLYMPUS_MODELS = `pen, stylus, tough, e-(#|##|###), xa, 35, infinity, superzoom, sp-###, c-(##|###|####), wide`;
+
 export const CAMERAS: CategoryCatalog = {
   category: 'camera',
   brands: `Canon, Nikon, Sony, Fujifilm, Panasonic, Olympus, OM System, Pentax, Leica, Hasselblad, Ricoh,
@@ -9,7 +11,7 @@ export const CAMERAS: CategoryCatalog = {
     Aaton, Beaulieu, Arca-Swiss, Sinar, Toyo, Wista, Deardorff, Ebony, Chamonix, Shen Hao, Horseman, Cambo,
     Alpa, Plaubel, Minox, Kyocera, Sanyo, Pixii, Akaso, SJCAM, Kandao, Matterport, Giraffe360, OBSBOT,
     PTZOptics, BirdDog, Lytro, Zeiss Ikon, Ikegami, Grass Valley, Tachihara, Pentacon, Asahi, Seagull,
-    Edelkamera, Camp Snap, Xiaoyi, Kowa, Ihagee, Krasnogorsk, Bell & Howell, Eumig, Braun, Nizo`,
+    YI, Camp Snap, Xiaoyi, Kowa, Ihagee, Krasnogorsk, Bell & Howell, Eumig, Braun, Nizo`,
   models: {
     Canon: `eos, eos (r|rp|ra|m), r(#|##|###), rp, (1|5|6|7)d, (1|5)ds, 5dsr, 1d(x|c), ##d, ###d, ####d, ##da,
       rebel, digital rebel, kiss x(#|##), t#i, sl(1|2|3), xti, xsi, m(5|6|50|100|200), powershot, ixus, ixy,
@@ -34,7 +36,7 @@ export const CAMERAS: CategoryCatalog = {
     Pentax: `k1000, k-(1|3|5|7|30|50|70), k-s#, k(##|###)d, 645(z|d|n), spotmatic, me super, optio, espio,
       iqzoom`,
     Leica: `m(2|3|4|7|8|9|10|11|12|240), q(2|3|4), sl2-s, sl3-s, (d|v|c)-lux, digilux, monochrom, sofort,
-      leicaflex, minilux, typ ###`,
+      leicaflex, minilux`,
     Hasselblad: `x#d, 907x, h#d, (500|501)(c|cm), 503(cw|cx), xpan, cfv, swc`,
     Ricoh: `gr(i|ii|iii|iiix|iv), gr(#), theta, gxr, caplio, wg-(#|##)`,
     Sigma: `fp l, sd quattro, dp# (quattro|merrill)`,
@@ -65,16 +67,17 @@ export const CAMERAS: CategoryCatalog = {
   },
   brandedModels: {
     Canon: `m(#|##), t(#|##), g(#|##), s(##|###), v(#|##), a-1, f-1, r#`,
-    Nikon: `1, f(#|##|###), fe, fm, fa, fg, em, df, s(#|####), (j|v)#`,
+    Nikon: `1, 1 (j|v|s|aw)#, f(#|##|###), fe, fm, fa, fg, em, df, s(#|####), (j|v)#`,
     Sony: `a(#|##|###), f(#|##), venice, z(##|###)`,
     Fujifilm: `x(#|##), xf(1|10), xq#, s# pro`,
     Panasonic: `(s|g|gf|gm|l)(#|##|###)`,
-    Olympus: `pen, stylus, tough, e-(#|##|###), xa, 35, infinity, superzoom, sp-###, c-(###|####), wide`,
+    Olympus: OLYMPUS_MODELS,
+    'OM System': OLYMPUS_MODELS,
     Pentax: `17, zoom (##|###), k-(#|##|r|x|m), k(p|f), lx, mx, ist, auto 110`,
     Leica: `(m|q|sl|s|r|x|tl)(#|##), m-(a|p|d|e), mp, cl`,
     Hasselblad: `500`,
     Ricoh: `gr`,
-    Sigma: `fp, bf, sd(#|##), dp#, sa-#`,
+    Sigma: `fp, fp#, bf, sd(#|##), dp#, sa-#`,
     Zeiss: `zx1`,
     Rollei: `35`,
     Minolta: `freedom, riva`,
@@ -84,7 +87,7 @@ export const CAMERAS: CategoryCatalog = {
     GoPro: `(#|##), max, session, fusion`,
     Insta360: `x#, go, go #, one, pro, titan, link`,
     DJI: `osmo, action, pocket, zenmuse, zenmuse x#`,
-    Samsung: `nx(#|##|###|####), nx mini, gear 360, gx-(#|##), wb(###|####), ex#`,
+    Samsung: `nx(#|##|###|####), nx mini, galaxy (nx|camera), gear 360, gx-(#|##), wb(###|####), ex#`,
     Epson: `r-d1`,
     Garmin: `virb`,
     Freefly: `ember, wave`,
@@ -93,6 +96,7 @@ export const CAMERAS: CategoryCatalog = {
     'Z CAM': `e#`,
   },
   nouns: `camera, camera body, camcorder, dslr, slr, tlr, action cam, webcam, point and shoot, digicam,
-    digital back, (a|b|c)-cam, dash cam, trail cam, 360 cam, crash cam, cinema cam, video cam, handicam`,
+    digital back, (a|b|c)-cam, dash cam, trail cam, 360 cam, crash cam, cinema cam, video cam, handicam,
+    35mm (slr|camera|rangefinder|compact|point and shoot), (8|16)mm camera`,
   weakNouns: `body, cam, mirrorless, rangefinder, disposable, 4x5, 8x10, super 8`,
 };

@@ -11,7 +11,7 @@ export const GRAMMAR = {
   contrast: `but, however, though, although, so, because, since, while, whereas, just, only, instead`,
   with: `with, paired with, using`,
   /** Introduces what an item is for. */
-  purpose: `for, as, to, from, if, when, in case, in case of, just in case, during, about, like, per`,
+  purpose: `for, to fit, as, to, from, if, when, in case, in case of, just in case, during, about, like, per`,
   preposition: `on, in, into, onto, inside, at, of, by, off, over, under, around, through, via, near, after,
     before, until, between, across, behind, out, up, down, attached to, mounted on, mounted to, connected to,
     plugged into, (switched|switching|upgraded|upgrading|moved|moving|down) to, hooked up to`,
@@ -27,7 +27,7 @@ export const GRAMMAR = {
     not forgetting, forget, forgot, (never|cant|dont|wont) (leave|leave home|go|go anywhere|live|shoot|work) without`,
   /** Its object is the kind of work, unless the catalog knows it. */
   activityVerb: `shoot, shoots, shooting, shot, filming, filmed, photograph, photographing, do, doing, does, did,
-    make, making, cover, covering, record, recording, capture, capturing, create, creating, working, want,
+    make, making, covering, record, recording, capture, capturing, create, creating, working, want,
     wants, love, prefer, specialize in, specialise in, streaming, vlogging, lit, travelling, traveling`,
   negation: `no, not, without, dont, do not, doesnt, didnt, wont, never, cant, cannot, except, except for, minus,
     skip, skipping, leave, leaving, left, ditch, ditching, sold, lost, broke, instead of, rather than, no more,
@@ -52,7 +52,7 @@ export const GRAMMAR = {
     meeting, send, ask, asked, tell, said, says, check, confirm, book, booked, arrive, start, starts, finish,
     deliver, edit, figure, decide, decided, depends, plan, planning, try, trying, come, comes, coming, goes,
     went, heading, headed, driving, drove, walk, walking, wait, pay, paid, help, remind, put, give, find,
-    works, fits, lives, stays, holds, handles, covers, gets, makes, does it, done, ready, home, away, along,
+    works, fits, lives, stays, holds, gets, makes, does it, done, ready, home, away, along,
     back, next, last, ago, early, late, outside, indoors, outdoors, handheld only, thats it, thats all,
     make sure, monday, tuesday, wednesday, thursday, friday, saturday, sunday, january, february, march,
     april, june, july, august, september, october, november, december, yesterday, noon, (#|##)(am|pm),
@@ -85,7 +85,7 @@ export const MODIFIERS: TermList = `kit, set, combo, bundle, system, pro, max, m
   mk, ii, iii, iv, v, vi, vii, black, white, silver, gray, grey, red, blue, green, small, medium, large, big,
   long, short, heavy, lightweight, fast, compact, portable, wireless, handheld, on-camera, off-camera,
   full frame, medium format, large format, black and white, b&w, standard, classic, vintage, manual, variable,
-  circular, carbon, fiber, fibre, dual, fly more, version, edition`;
+  circular, carbon, fiber, fibre, dual, fly more, version, edition, typ ###, type (a|b|c)`;
 
 export const QUANTITY_WORDS: Record<number, TermList> = {
   1: 'one, a single, one of',
@@ -116,13 +116,3 @@ export const QUANTITY_WORDS: Record<number, TermList> = {
 export const COUNTING_UNITS: TermList = `(roll|pack|box|set|pair|sheet|piece|unit|copy) of,
   (rolls|packs|boxes|sets|pairs|sheets|pieces|units|copies) of, of (them|those|these|each), rolls, packs, pcs,
   pieces, units, qty, quantity, times`;
-
-/** A number before one of these is a measurement, not a quantity. */
-export const MEASUREMENT_UNITS: TermList = `ft, foot, feet, inch, inches, m, meter, metre, cm, gb, tb, gig, w, watt,
-  wh, mah, volt, stop, lb, pound, kg, degree, axis, channel, bay, port, step, section, way, point, k`;
-
-/** Written in capitals in a name. */
-export const ACRONYMS: TermList = `sd, sdxc, sdhc, cf, xqd, ssd, hdd, nd, vnd, cpl, uv, led, rgb, cob, hmi, xlr,
-  trs, trrs, hdmi, sdi, usb, usb-c, aa, aaa, dslr, slr, tlr, fpv, uav, evf, ttl, ac, pa, gm, usm, stm, oss, ois,
-  vr, vc, wr, lm, dn, hsm, ii, iii, iv, vi, vii, iix, iiix, rf, rf-s, ef, ef-s, ef-m, fe, fd, xf, xc, gf, xcd,
-  af, af-s, af-p, pl, pz, dg, eos, gfx, gr, rp, rs, rsc, rc, mc, ntg, mkh, mke, ftz, bmpcc, ursa, atem, se, lf`;

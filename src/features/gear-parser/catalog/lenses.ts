@@ -38,7 +38,8 @@ export const LENSES: CategoryCatalog = {
     nifty 50, plastic fantastic, (mount|lens|ef|rf|pl|ftz) adapter, mount converter, kit zoom, telephoto zoom`,
   dependentNouns: `adapter, adaptor, extender, converter`,
   weakNouns: `zoom, prime, telephoto, tele, wide angle, ultra wide, ultra wide angle, wide, fisheye, macro,
-    tilt-shift, pancake, superzoom, glass, anamorphic, tc, gm, usm, stm, holy trinity, probe`,
+    tilt-shift, pancake, superzoom, glass, anamorphic, tc, gm, usm, stm, holy trinity, probe, cron, lux, limited,
+    art, ext, conv`,
 };
 
 /** Every product of these makers and families is a cinema lens, and so high-value. */

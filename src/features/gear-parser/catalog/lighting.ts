@@ -6,12 +6,12 @@ export const LIGHTING: CategoryCatalog = {
     Neewer, Lume Cube, Litepanels, Kino Flo, Astera, Quasar Science, Dedolight, Rotolight, MagMod, Sekonic,
     PocketWizard, Paul C. Buff, Bowens, Hensel, Nissin, Metz, Phottix, Lastolite, Chimera, GVM, Colbor,
     Creamsource, Mole-Richardson, Lowel, Falcon Eyes, Intellytech, Litra, Jinbei, Pixapro, Interfit, Sunpak,
-    Gary Fong, Rosco, Elgato, LiteGear, Fiilex, Dracast, Viltrox Weeylite, Photoflex, Gossen, Glow, Geekoto`,
+    Gary Fong, Rosco, Elgato, LiteGear, Fiilex, Dracast, Weeylite, Photoflex, Gossen, Glow, Geekoto`,
   models: {
     Godox: `ad(###|####), v(1|100|350|480|850|860), tt###, sl(##|###), sl-##w, vl###, ml(##|###), x#t, xpro,
       tl(30|60|120), (ms|sk|dp|qt)###, knowled, lux (junior|senior|cadet), it##`,
     Profoto: `a10, b(1|2|10|20|30), b#x, a1x, air remote, pro-(10|11)`,
-    Aputure: `mc, mc pro, (60|80|100|120|150|200|300|600|1200)(x|c), (120|1200)d, ls (##|###|####), light storm,
+    Aputure: `mc pro, (60|80|100|120|150|200|300|600|1200)(x|c), (120|1200)d, ls (##|###|####), light storm,
       light dome, nova p###, b7c, mt pro, infinibar, (f|pt)(#|##)c, spotlight mount, storm (##|###|####)`,
     Nanlite: `pavotube, forza, pavoslim, mixpad, fs-###, fc-###`,
     Nanlux: `evoke`,
@@ -37,7 +37,7 @@ export const LIGHTING: CategoryCatalog = {
   brandedModels: {
     Godox: `x#, v#`,
     Profoto: `(a|b|c|d)(#|##), connect`,
-    Aputure: `(##|###|####)(d|x|c)`,
+    Aputure: `mc, (##|###|####)(d|x|c)`,
     Amaran: `(##|###)(d|x|c)`,
     Nanlite: `(##|###)(b|c|d)`,
     ARRI: `(###|####), (m|l|s)(#|##)`,
@@ -55,5 +55,5 @@ export const LIGHTING: CategoryCatalog = {
     (led|light|rgb) (panel|tube|wand|strip|mat), ring light, modifier, diffusion, negative fill, cinefoil,
     black wrap, egg crate, 5-in-1, floppy, parabolic, dimmer, redhead, ttl cord, ocf, flag kit`,
   dependentNouns: `trigger, panel, grid, tube, dome, commander`,
-  weakNouns: `flag, silk, tungsten, practicals, lighting (gear|equipment)`,
+  weakNouns: `mc, flag, silk, tungsten, practicals, lighting (gear|equipment)`,
 };

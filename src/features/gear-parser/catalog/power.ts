@@ -21,5 +21,5 @@ export const POWER: CategoryCatalog = {
   nouns: `battery, batt, batterie, charger, power (bank|station|supply|pack|brick|adapter|strip|cable|cord),
     battery (grip|pack|plate|bank), vertical grip, charging (hub|dock|station|case|brick), (ac|wall|mains) adapter,
     generator, inverter, solar panel, v-mount, v-lock, gold mount, b-mount, d-tap, d-tap cable, dc coupler,
-    lipo, aa, aaa, aas, aaas, double a, 9v, 9 volt, cr123, cr2032, cr2, lr44, 18650, rechargeables, surge protector`,
+    lipo, (v-mount|v-lock|gold mount|np-f) plate, aa, aaa, double a, 9v, 9 volt, cr123, cr2032, cr2, lr44, 18650, rechargeables, surge protector`,
 };

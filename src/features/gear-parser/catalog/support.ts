@@ -22,7 +22,7 @@ export const SUPPORT: CategoryCatalog = {
     light stand, cage, rig, shoulder (rig|mount|pad), ball head, (fluid|video|geared|pan|gimbal|pano|tripod) head,
     pan and tilt head, l-bracket, bracket, l-plate, quick release, base plate, clamp, magic arm, boom arm, arm,
     sandbag, shot bag, bean bag, apple box, follow focus, handle, selfie stick, pole, mast, suction cup, rod,
-    rail, hi-hat, autopole, counterweight, star tracker, leveling base, sticks, cheese plate, spigot, plate, mount`,
+    rail, hi-hat, autopole, counterweight, star tracker, leveling base, sticks, collar, cheese plate, spigot, plate, mount`,
   dependentNouns: `head, grip`,
   weakNouns: `legs`,
 };

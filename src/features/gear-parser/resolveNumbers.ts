@@ -1,0 +1,93 @@
+import { LIMITS } from '../../services/api/generated/constants';
+import { isCommonFocalLength } from './lensNotation';
+import { hasTrait } from './lexicon';
+import { changeKind, hasKind, isNameToken, isNoun, type Token } from './token';
+
+/** A token with its neighbors. `previous` is already resolved, and `tokens` are not. */
+export type TokenContext = {
+  tokens: readonly Token[];
+  index: number;
+  token: Token;
+  previous: Token | undefined;
+  next: Token | undefined;
+};
+
+const MULTIPLIER = /^(?:x(\d{1,3})|(\d{1,3})(?:x|pcs|pc|-?pack|pk))$/;
+const MAX_NAME_LOOKAHEAD = 5;
+
+/** Larger numbers are model numbers or sizes: "120 film rolls", "360 cameras". */
+const MAX_COUNT = 99;
+
+const toQuantity = (token: Token, quantity: number): Token => ({
+  ...changeKind(token, 'quantity'),
+  quantity,
+});
+
+function precedesPluralName({ tokens, index }: TokenContext): boolean {
+  for (const token of tokens.slice(index + 1, index + 1 + MAX_NAME_LOOKAHEAD)) {
+    if (!isNameToken(token)) return false;
+    if (isNoun(token) && token.isPlural) return true;
+  }
+  return false;
+}
+
+/** "RF 85", "Sigma 35", "Batis 25", "100 macro". */
+function isFocalLengthNumber({ token, previous, next }: TokenContext): boolean {
+  const value = Number(token.key);
+  if (next?.category === 'lens' && value > LIMITS.quantity) return true;
+  if (!isCommonFocalLength(token.key)) return false;
+  if (next?.category === 'lens' && !next.isPlural) return true;
+  if (previous?.kind === 'brand') return previous.category === 'lens' || previous.category === 'camera';
+  return previous?.kind === 'mount' || (previous?.kind === 'model' && previous.category === 'lens');
+}
+
+function isCount(context: TokenContext): boolean {
+  const { token, previous, next } = context;
+  const value = Number(token.key);
+  if (previous && isNameToken(previous) && !hasKind(previous, 'filler', 'topic')) {
+    if (value > LIMITS.quantity) return false;
+    // In "tripod 2 batteries" and "R6 2 batteries", only the number separates the items.
+    if (isNoun(previous)) return previous.isPlural === true || precedesPluralName(context);
+    return previous.kind !== 'brand' && /\d/.test(previous.key) && precedesPluralName(context);
+  }
+  // "The 20" is a lens, but "batteries: 20" is a count.
+  if (isCommonFocalLength(token.key) && !isNameToken(next)) {
+    return value <= LIMITS.quantity && hasKind(previous, 'colon', 'open', 'dash');
+  }
+  return value <= LIMITS.quantity || (value <= MAX_COUNT && precedesPluralName(context));
+}
+
+/** Decides whether a number is a quantity, a focal length or only part of a name. */
+export function resolveNumber(context: TokenContext): Token {
+  const { token, previous, next } = context;
+  const value = Number(token.key);
+  if (hasTrait(next?.key, 'measurementUnit') || token.key.startsWith('0')) return token;
+  const hasUnitAfter = next?.kind === 'countingUnit' || next?.key === 'pack';
+  const hasUnitBefore = previous?.kind === 'countingUnit' && value <= LIMITS.quantity;
+  const hasTimesBefore = previous?.key === 'x' && previous.kind === 'countingUnit' && !isNameToken(next);
+  if (value <= MAX_COUNT && (hasUnitAfter || hasUnitBefore || hasTimesBefore))
+    return toQuantity(token, value);
+  if (isFocalLengthNumber(context)) return changeKind(token, 'focalLength');
+  return isCount(context) ? toQuantity(token, value) : token;
+}
+
+/** Decides whether "x2" or "2x" is a quantity. In "Kodak X2" it is a model, in "2x extender" a magnification. */
+export function resolveMultiplier({ tokens, index, token, previous }: TokenContext): Token {
+  const [, countAfterSign, countBeforeSign] = MULTIPLIER.exec(token.folded) ?? [];
+  const count = countAfterSign ?? countBeforeSign;
+  if (count === undefined) return token;
+  const isModel = previous?.kind === 'brand' && previous.category === 'camera' && token.text.startsWith('X');
+  const neighbors = tokens.slice(Math.max(index - 1, 0), index + 3);
+  const isMagnification = token.key === '2x' && neighbors.some(({ key }) => hasTrait(key, 'magnifier'));
+  return isModel || isMagnification ? token : toQuantity(token, Number(count));
+}
+
+/** Whether the token is the "x" of "cards x 3" or "3 x cards", or the "pack" of "4 pack". */
+export function isCountingUnit({ token, previous, next }: TokenContext): boolean {
+  if (token.key === 'pack') return previous?.kind === 'quantity';
+  if (token.key !== 'x') return false;
+  return (
+    previous?.kind === 'quantity' ||
+    (next?.kind === 'number' && previous?.kind !== 'number' && Number(next.key) <= MAX_COUNT)
+  );
+}

@@ -1,0 +1,51 @@
+import { classifyTokens } from './classifyTokens';
+import { hasTrait } from './lexicon';
+import { findLastToken, hasKind, isGearToken, isNoun, type Token } from './token';
+
+/** A brand starts an item if the name so far is complete, and a product follows: "R5 Sigma 35mm". */
+function startsWithBrand(nameTokens: readonly Token[], brand: Token, next: Token | undefined): boolean {
+  const last = findLastToken(nameTokens, 'model', 'focalLength', 'noun');
+  if (!last || !next || !(isGearToken(next) || next.kind === 'mount')) return false;
+  // "Camera Canon R6", "Nikkor Nikon 50mm" and "Sigma 35mm Canon EF" each name one item.
+  if (last.kind === 'noun')
+    return (
+      (next.category !== last.category && brand.category !== last.category) ||
+      nameTokens.some((token) => token.brand)
+    );
+  if (last.kind === 'focalLength')
+    return next.kind !== 'mount' && next.category !== 'lens' && !(isNoun(next) && next.category === 'camera');
+  return last.category !== 'lens' && /\d/.test(last.folded);
+}
+
+/** A focal length starts an item after another focal length or after a camera body: "a7iv 24-70". */
+function startsWithFocalLength(nameTokens: readonly Token[]): boolean {
+  if (findLastToken(nameTokens, 'focalLength')) return true;
+  const model = findLastToken(nameTokens, 'model');
+  return (
+    model !== undefined &&
+    !hasTrait(model.key, 'lensSystem') &&
+    classifyTokens(nameTokens)?.category === 'camera'
+  );
+}
+
+/** Whether `token` starts another item although nothing separates it from `nameTokens`, as in dictated text. */
+export function startsNewItem(nameTokens: readonly Token[], token: Token, next: Token | undefined): boolean {
+  const previous = nameTokens[nameTokens.length - 1];
+  if (token.kind === 'brand') return startsWithBrand(nameTokens, token, next);
+  if (token.kind === 'focalLength') return startsWithFocalLength(nameTokens);
+  if (token.kind === 'mount') return next?.kind === 'focalLength' && startsWithFocalLength(nameTokens);
+  if (
+    !hasKind(token, 'noun', 'model') ||
+    previous?.category === undefined ||
+    previous.category === token.category
+  )
+    return false;
+  // A plural cannot describe the next noun: "batteries tripod".
+  if (previous.kind === 'noun') return previous.isPlural === true;
+  return (
+    previous.kind === 'model' &&
+    token.kind === 'model' &&
+    previous.brand !== token.brand &&
+    token.category !== 'power'
+  );
+}

@@ -1,0 +1,71 @@
+import type { Candidate } from './candidates';
+import { isCommonFocalLength } from './lensNotation';
+import { hasKind, type TokenKind } from './token';
+
+// The catalog knows no word of these phrases, so only their form and position can show that they are gear.
+
+export type ListContext = {
+  /** Whether gear was named earlier in the text. */
+  followsGear: boolean;
+  /** Whether the phrase is joined by "and" to one that was not gear: "weddings and christenings". */
+  continuesProse: boolean;
+  following: readonly Candidate[];
+};
+
+const MAX_UNKNOWN_WORDS = 4;
+
+const SEPARATORS: TokenKind[] = ['comma', 'conjunction', 'alternative', 'newline', 'bullet'];
+const ENTRY_OPENERS: TokenKind[] = [...SEPARATORS, 'carryVerb', 'with', 'colon'];
+const ENTRY_CLOSERS: TokenKind[] = [...SEPARATORS, 'period', 'purpose', 'open', 'with'];
+
+/** Adverbs, participles, ordinals and times. */
+const NON_NOUN = /..(?:ly|ed)$|....ing$|^\d+(?:st|nd|rd|th)$|\d:\d/;
+
+function looksLikeListEntry({ tokens, opener, closer }: Candidate): boolean {
+  const lastToken = tokens[tokens.length - 1];
+  return (
+    lastToken !== undefined &&
+    tokens.length <= MAX_UNKNOWN_WORDS &&
+    lastToken.kind !== 'topic' &&
+    !NON_NOUN.test(lastToken.folded) &&
+    tokens.some(({ kind, folded }) => kind === 'unknown' && (folded.length > 2 || /\d/.test(folded))) &&
+    (!opener || ENTRY_OPENERS.includes(opener.kind)) &&
+    (!closer || ENTRY_CLOSERS.includes(closer.kind))
+  );
+}
+
+/** Whether a list goes on from here to known gear, or consists of several unknown entries. */
+function startsList(following: readonly Candidate[]): boolean {
+  for (const next of following) {
+    if (!hasKind(next.opener, ...SEPARATORS)) return false;
+    if (next.classification) return true;
+    if (!looksLikeListEntry(next)) return false;
+  }
+  return following.length > 0;
+}
+
+/** An unknown entry is gear if it is carried or counted, or is listed together with gear. */
+export function isUnknownGear(candidate: Candidate, context: ListContext): boolean {
+  if (!looksLikeListEntry(candidate)) return false;
+  const { opener, closer, hasDeterminer, tokens } = candidate;
+  if (hasKind(opener, 'carryVerb', 'bullet')) return true;
+  if (context.continuesProse) return hasDeterminer && context.followsGear;
+  if (context.followsGear) return true;
+  // "Christenings with an R6", "A christening. R6 and flash."
+  if (hasKind(closer, 'with', 'period') && context.following.length > 0) return false;
+  const isModelName = context.following.length === 0 && tokens.some(({ key }) => /\d/.test(key));
+  return hasDeterminer || isModelName || startsList(context.following);
+}
+
+/** Whether a number among gear is a prime lens: "the 85", "35 and 50 L". */
+export function isBareFocalLength({ tokens, opener }: Candidate, context: ListContext): boolean {
+  const [first, ...suffixes] = tokens;
+  return (
+    first?.kind === 'number' &&
+    isCommonFocalLength(first.key) &&
+    suffixes.every(({ key }) => key.length <= 2) &&
+    opener?.kind !== 'functionWord' &&
+    opener?.key !== 'at' &&
+    (context.followsGear || context.following.some((next) => next.classification))
+  );
+}
