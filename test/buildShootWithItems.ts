@@ -1,5 +1,5 @@
 import type { CreateFields, GearCategory } from '../src/features/records/types';
-import { buildGear, buildShoot, buildShootItem } from './builders';
+import { buildGear, buildRecords, buildShoot, buildShootItem } from './builders';
 
 /** Gear fields and shoot item fields of one line. */
 export type Line = { name: string; category?: GearCategory; serial?: string } & Partial<
@@ -24,6 +24,23 @@ export function buildShootWithItems(shootFields: Partial<CreateFields<'shoot'>>,
     buildShootItem(shoot, gear[index], fields),
   );
   return { shoot, gear, items, changes: [...gear, shoot, ...items] };
+}
+
+/** `buildShootWithItems` as records for a feature function. `itemId` and `getItem` are those of the first line. */
+export function buildShootRecords(shootFields: Partial<CreateFields<'shoot'>>, ...lines: Line[]) {
+  const { shoot, gear, items, changes } = buildShootWithItems(shootFields, ...lines);
+  const { records, apply } = buildRecords(...changes);
+  return {
+    records,
+    apply,
+    gear,
+    shootId: shoot.id,
+    itemId: items[0]?.id,
+    itemIds: items.map((item) => item.id),
+    getShoot: () => records.get('shoot', shoot.id),
+    getItem: () => records.get('shootItem', items[0].id),
+    listItems: () => records.listBy('shootItem', 'shootId', shoot.id),
+  };
 }
 
 /** Lines named "Item 01", "Item 02" and so on. */

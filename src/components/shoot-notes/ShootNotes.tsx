@@ -33,7 +33,7 @@ export const ShootNotes = ({ shoot }: { shoot: Shoot }) => {
       {isEditing && (
         <TextSheet
           title="Notes"
-          field={{ label: 'Notes', isLabelHidden: true, multiline: true }}
+          field={{ label: 'Shoot notes', isLabelHidden: true, multiline: true }}
           initialText={shoot.notes}
           schema={notesSchema}
           onSave={(notes) => commit((records) => setShootNotes(records, shoot.id, notes))}

@@ -25,6 +25,7 @@ import { useFastPolling } from '../../hooks/useFastPolling';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { openShootScreen } from '../../navigation/openShootScreen';
+import { Destination } from './Destination';
 import { GateRow } from './GateRow';
 
 const GateVerdict = ({ itemCount, blockingCount }: { itemCount: number; blockingCount: number }) => {
@@ -131,6 +132,7 @@ const Gate = ({ shoot }: ShootScreenProps) => {
           </AppText>
         )}
         <ReadinessNotices shoot={shoot} />
+        {!isBlocked && <Destination shoot={shoot} />}
       </ScrollContent>
     </Screen>
   );

@@ -22,6 +22,9 @@ import { useTheme } from '../../theme/theme';
 import { AddressSection } from './AddressSection';
 import { LockboxPanel } from './LockboxPanel';
 
+/** A longer title in large type would push the address and the code out of view. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 const RECORDING_TITLE = (
   <View className="flex-row items-center gap-2">
     <View className="h-2.5 w-2.5 rounded-full bg-danger" />
@@ -85,7 +88,12 @@ const OnSite = ({ shoot }: ShootScreenProps) => {
           />
         )}
         <View className="gap-1">
-          <AppText variant="title">{shoot.title}</AppText>
+          <AppText
+            variant={shoot.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            numberOfLines={3}
+          >
+            {shoot.title}
+          </AppText>
           <AppText variant="heading" tone="muted">
             {formatTimes(shoot.start, shoot.end, now)}
           </AppText>

@@ -26,7 +26,7 @@ export const Celebration = ({ itemCount }: { itemCount: number }) => {
         <AppText tone="muted" className="text-center">
           {message}
         </AppText>
-        <Viewfinder className="mt-4 min-w-[260px] items-center p-5">
+        <Viewfinder className="mt-2 min-w-[260px] items-center px-5 pb-4 pt-1">
           <AppText testID="clean-run-count" variant="hero">
             {cleanRunCount}
           </AppText>
