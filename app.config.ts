@@ -38,6 +38,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     usesAppleSignIn: true,
     infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSCameraUsageDescription:
         'Kitcall photographs the serial labels of your gear, to check that you packed the right item.',
       // Never shown. The image libraries link PhotoKit, and App Store validation then requires the text.

@@ -51,7 +51,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
-  // Metro drops the branch of the other platform only if it uses require().
+  // A phone must register its root component synchronously, and a browser must not load its adapters.
   { files: ['dev/index.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 
   restrictImports(['index.ts', 'src/**/*.{ts,tsx}', 'server/src/**/*.ts']),

@@ -11,7 +11,8 @@ module.exports = {
       scrim: 'rgba(0, 0, 0, 0.72)',
       ...Object.fromEntries(Object.keys(palettes.dark).map((token) => [token, `var(--color-${token})`])),
     },
-    fontFamily: { display: ['VT323_400Regular'], mono: ['IBMPlexMono_500Medium'] },
+    // On a phone, NativeWind's preset extends `mono` with a system font. Only another `extend` overrides that.
+    extend: { fontFamily: { display: ['VT323_400Regular'], mono: ['IBMPlexMono_500Medium'] } },
     fontSize: {
       caption: ['18px', '20px'],
       body: ['22px', '24px'],
