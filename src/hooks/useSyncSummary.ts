@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { formatCount } from '../features/text/text';
 import { hasErrorCode } from '../services/api/Api';
 import { useAccount, useAccountState } from './useAccount';
+import { useWaitingPhotoCount } from './useWaitingPhotoCount';
 
 export type SyncCondition = 'synced' | 'waiting' | 'offline' | 'failing' | 'signedOut' | 'rejected';
 
@@ -12,6 +13,7 @@ export function useSyncSummary(): { condition: SyncCondition; label: string } {
   const { engine, token } = useAccount();
   const failure = useStore(engine.status, ({ error }) => error && getFailureCondition(error));
   const queuedCount = useAccountState((state) => state.queuedCount);
+  const photoCount = useWaitingPhotoCount();
   const rejectedCount = useAccountState((state) => state.rejectedWrites.length);
   const hasSynced = useAccountState((state) => state.lastSyncedAt !== null);
 
@@ -22,7 +24,17 @@ export function useSyncSummary(): { condition: SyncCondition; label: string } {
     return { condition: failure, label: failure === 'offline' ? 'Offline' : "Can't sync right now" };
   if (queuedCount > 0)
     return { condition: 'waiting', label: `${formatCount(queuedCount, 'change')} waiting` };
+  if (photoCount > 0) return { condition: 'waiting', label: `${formatCount(photoCount, 'photo')} waiting` };
   return hasSynced
     ? { condition: 'synced', label: 'Up to date' }
     : { condition: 'waiting', label: 'Syncing' };
+}
+
+/** How far a large pull has come, in the user's words. `null` if none is running. */
+export function usePullProgressLabel(): string | null {
+  return useStore(useAccount().engine.status, ({ isSyncing, receivedCount, storedCount }) => {
+    if (!isSyncing || receivedCount === 0) return null;
+    if (storedCount === 0) return `Loading your account: ${receivedCount} records so far`;
+    return `Saving to this phone: ${Math.floor((100 * storedCount) / receivedCount)}%`;
+  });
 }

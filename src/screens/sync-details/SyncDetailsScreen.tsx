@@ -1,9 +1,6 @@
-import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { Button } from '../../components/button/Button';
 import { FactRow } from '../../components/fact-row/FactRow';
-import { IconButton } from '../../components/icon-button/IconButton';
-import { ListRow } from '../../components/list-row/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { SectionTitle } from '../../components/section-title/SectionTitle';
@@ -13,8 +10,9 @@ import { useAccount, useAccountState } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useServices } from '../../hooks/useServices';
-import { type SyncCondition, useSyncSummary } from '../../hooks/useSyncSummary';
-import { describeWrite } from './describeWrite';
+import { type SyncCondition, usePullProgressLabel, useSyncSummary } from '../../hooks/useSyncSummary';
+import { useWaitingPhotoCount } from '../../hooks/useWaitingPhotoCount';
+import { RejectedWriteRow } from './RejectedWriteRow';
 
 const EXPLANATIONS: Record<SyncCondition, string> = {
   synced: 'Everything on this phone is in your account.',
@@ -22,16 +20,18 @@ const EXPLANATIONS: Record<SyncCondition, string> = {
   offline: 'Keep working. Everything is saved on this phone and syncs when you are back online.',
   failing: 'Your work is saved on this phone. Kitcall keeps trying.',
   signedOut: 'Your work is saved on this phone and syncs after you sign in.',
-  rejected: 'The server refused what is listed below. Everything else syncs as usual.',
+  rejected: 'Redo what is listed below to keep it. Everything else syncs as usual.',
 };
 
 export const SyncDetailsScreen = () => {
   const { session, dates } = useServices();
-  const { store, token } = useAccount();
+  const { token } = useAccount();
   const now = useNow();
   const { refreshing, onRefresh } = usePullToRefresh();
   const { condition, label } = useSyncSummary();
   const { queuedCount, lastSyncedAt, rejectedWrites } = useAccountState((state) => state);
+  const photoCount = useWaitingPhotoCount();
+  const progressLabel = usePullProgressLabel();
   const { icon, tone } = SYNC_APPEARANCES[condition];
   const formatMoment = (time: Date) => `${dates.formatDay(time, now)}, ${dates.formatTime(time)}`;
 
@@ -59,24 +59,17 @@ export const SyncDetailsScreen = () => {
             value={lastSyncedAt === null ? 'Not yet' : formatMoment(new Date(lastSyncedAt))}
           />
           <FactRow label="Changes waiting" value={String(queuedCount)} />
+          <FactRow label="Photos waiting" value={String(photoCount)} />
+          {progressLabel !== null && <FactRow label="Now" value={progressLabel} />}
         </View>
         {rejectedWrites.length > 0 && (
           <View>
             <SectionTitle title="Not saved" count={rejectedWrites.length} />
             {rejectedWrites.map((write) => (
-              <ListRow
+              <RejectedWriteRow
                 key={write.id}
-                title={describeWrite(store.records, write)}
-                detail={`${formatMoment(new Date(write.updatedAt))} · Make this change again to keep it`}
-                action={
-                  <IconButton
-                    icon={X}
-                    label="Dismiss"
-                    tone="muted"
-                    className="-mr-3"
-                    onPress={() => store.dismissRejectedWrite(write.id)}
-                  />
-                }
+                write={write}
+                timeLabel={formatMoment(new Date(write.updatedAt))}
               />
             ))}
           </View>
