@@ -1,12 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import { buildKit, buildShoot, getTimeFromNow } from '../../test/builders';
-import { findText, press, signIn } from '../support/app';
+import { findControl, findText, press, signIn, typeInto } from '../support/app';
 import { answerConsentPage, findEvent, linkCalendar, openImport } from '../support/calendar';
 import { captureScreen, test } from '../support/captureScreen';
 import { TestAccount } from '../support/TestAccount';
 
 async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
-  await expect(findText(page, text)).toBeVisible();
+  await findText(page, text).scrollIntoViewIfNeeded();
   await captureScreen(page, name);
 }
 
@@ -48,6 +48,9 @@ test('changed and cancelled events', async ({ page }) => {
   await captureWhenVisible(page, /^Cancelled/, 'calendar-changes');
   await press(page, 'Delete shoot: Harbor condo');
   await captureScreen(page, 'calendar-delete-confirmation');
+  await press(page, 'Delete');
+  await press(page, 'Kit for Twilight exteriors: No kit');
+  await captureScreen(page, 'calendar-kit-picker-empty');
 });
 
 test('states without events', async ({ page, context }) => {
@@ -94,4 +97,19 @@ test('a server without Google credentials', async ({ page }) => {
   await press(page, 'Back');
   await press(page, 'Settings', 'tab');
   await captureWhenVisible(page, /isn't set up/, 'calendar-settings-not-configured');
+});
+
+test('an account that continues offline after its session ended', async ({ page }) => {
+  const account = await TestAccount.create();
+  const error = { code: 'unauthorized', message: 'The bearer token is missing, unknown or expired' };
+  await signIn(page, account);
+  await page.route('**/calendar/events', (route) => route.fulfill({ status: 401, json: { error } }));
+  await openImport(page);
+  await expect(findControl(page, 'Sign in')).toBeVisible();
+  await page.context().setOffline(true);
+  await typeInto(page, 'Password', account.credentials.password);
+  await press(page, 'Sign in');
+  await press(page, 'Continue offline');
+  await openImport(page);
+  await captureWhenVisible(page, 'Sign in to import', 'calendar-signed-out');
 });

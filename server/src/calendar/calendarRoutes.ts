@@ -10,7 +10,6 @@ import { unlinkCalendar } from './unlinkCalendar.js';
 const CALLBACK_PATH = '/calendar/callback';
 const APP_LINK = 'kitcall://calendar-link';
 const LIST_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
-const MAX_LOOKUP_COUNT = 50;
 const MAX_OAUTH_PARAMETER_LENGTH = 2_048;
 
 const SOURCE_ERRORS = { 501: 'calendar_not_configured', 502: 'calendar_unavailable' };
@@ -102,8 +101,8 @@ const lookupRoute = defineRoute(
     method: 'post',
     path: '/calendar/events/lookup',
     summary: 'Return the given events at any date, without those that are cancelled, declined or unknown',
-    body: z.object({ eventIds: z.array(eventIdSchema).max(MAX_LOOKUP_COUNT) }),
-    maxBodyBytes: 2 * MAX_LOOKUP_COUNT * LIMITS.calendarEventIdLength,
+    body: z.object({ eventIds: z.array(eventIdSchema).max(LIMITS.calendarLookupCount) }),
+    maxBodyBytes: 2 * LIMITS.calendarLookupCount * LIMITS.calendarEventIdLength,
     response: eventsResponseSchema,
     errors: EVENT_ERRORS,
   },

@@ -1,9 +1,8 @@
 import { type CalendarContents, listUnlistedEventIds } from '../../features/calendar-import/eventChanges';
 import type { RecordReader } from '../../features/records/types';
 import type { Api } from '../api/Api';
+import { LIMITS } from '../api/generated/constants';
 import type { AuthBrowser } from './calendarServices';
-
-const MAX_LOOKUP_COUNT = 50;
 
 /** Takes the user through Google's consent page. Resolves to `false` if they close it or decline. */
 export async function linkCalendar(api: Api, authBrowser: AuthBrowser): Promise<boolean> {
@@ -23,7 +22,7 @@ export async function linkCalendar(api: Api, authBrowser: AuthBrowser): Promise<
 export async function fetchCalendarContents(api: Api, records: RecordReader): Promise<CalendarContents> {
   const { events } = await api.request('get', '/calendar/events');
   // Shoots that were never wrapped accumulate, so only the latest ones are looked up.
-  const eventIds = listUnlistedEventIds(records.list('shoot'), events).slice(-MAX_LOOKUP_COUNT);
+  const eventIds = listUnlistedEventIds(records.list('shoot'), events).slice(-LIMITS.calendarLookupCount);
   if (eventIds.length === 0) return { events, unlistedEvents: [], cancelledEventIds: [] };
 
   const { events: unlistedEvents } = await api.request('post', '/calendar/events/lookup', {
