@@ -12,8 +12,6 @@ type Props = {
   statusLabel?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Under the detail, for a badge that `trailing` has no room for. */
-  footer?: ReactNode;
   /** A control of its own, beside the row's touch target. */
   action?: ReactNode;
   role?: 'button' | 'checkbox' | 'radio' | 'switch';
@@ -32,7 +30,6 @@ export const ListRow = ({
   statusLabel,
   leading,
   trailing,
-  footer,
   action,
   role = 'button',
   isChecked,
@@ -53,7 +50,6 @@ export const ListRow = ({
               {detail}
             </AppText>
           ) : null}
-          {footer ? <View className="flex-row pt-1">{footer}</View> : null}
         </View>
         {trailing}
       </View>

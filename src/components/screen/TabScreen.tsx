@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useAccountState } from '../../hooks/useAccount';
+import { usePullProgressLabel } from '../../hooks/useSyncSummary';
 import { Button } from '../button/Button';
 import { EmptyView } from '../empty-view/EmptyView';
 import { LoadingView } from '../loading-view/LoadingView';
@@ -11,17 +12,11 @@ import { Screen } from './Screen';
 /** Before the first pull, an empty list does not mean an empty account. */
 const FirstSyncView = ({ children }: { children: ReactNode }) => {
   const { engine } = useAccount();
-  const { error, receivedCount, isSyncing } = useStore(engine.status);
+  const { error, isSyncing } = useStore(engine.status);
+  const progressLabel = usePullProgressLabel();
   const hasOwnChanges = useAccountState((state) => state.queuedCount > 0);
   if (hasOwnChanges) return children;
-  if (!error)
-    return (
-      <LoadingView
-        message={
-          receivedCount > 0 ? `Loading your account: ${receivedCount} records so far` : 'Loading your account'
-        }
-      />
-    );
+  if (!error) return <LoadingView message={progressLabel ?? 'Loading your account'} />;
   return (
     <EmptyView
       artwork={CloudOff}
