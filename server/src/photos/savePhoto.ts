@@ -60,8 +60,9 @@ export async function savePhoto(dependencies: Dependencies, key: PhotoKey, uploa
   await photoStore.put(getFileKey(key), content);
   const { rowCount } = await database.update(photos).set({ isStored: true }).where(hasKey(key));
   if (rowCount === 0) {
-    // The account's deletion removed the row, possibly before the file existed.
+    // The row was deleted meanwhile, possibly before the file existed.
     await photoStore.delete(getFileKey(key));
+    if ((await database.$count(users, eq(users.id, key.ownerId))) === 0) throw createAccountDeletedError();
     throw new ApiError(409, 'photo_deleted', 'photo: was deleted during the upload');
   }
 }
