@@ -13,6 +13,7 @@ const FIRST_TWO_DIGIT_YEAR = 1970;
 
 function splitDate(text: string): string[] {
   const dateText = text
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/(t|,? )\d{1,2}:\d\d.*$/, '')
     .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /, '')

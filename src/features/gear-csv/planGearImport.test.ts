@@ -59,6 +59,7 @@ describe('bad rows', () => {
     ['Flash,,-5,', 'Value "-5" isn\'t an amount such as 1299.50'],
     ['Flash,,1000000000,', 'Value: Use 999999999 or less'],
     ['Flash,,,2024-02-30', '"2024-02-30" isn\'t a date such as 2024-03-15'],
+    ['Flash,,,45082', "45082 is a spreadsheet's day number. Format it as a date"],
     ['Flash,,,1955-01-01', 'Purchase date: Use a year from 1970 to 2199'],
     ['Flash,,1,299.00,2024-01-01', 'More cells than columns. Put text with a comma in quotes'],
     ['"5" monitor",,,', 'A quotation mark is out of place'],

@@ -25,6 +25,7 @@ it.each([
   ['a title with commas above semicolons', `Gear, cases, cables, more\n${CLEAN_FILE.replaceAll(',', ';')}`],
   ["Excel's separator line", `sep=;\n${CLEAN_FILE.replaceAll(',', ';')}`],
   ['a repeated header', [LINES[0], LINES[1], LINES[0], LINES[2]].join('\n')],
+  ['a code fence and a ruled line', ['```csv', ...LINES, '---,---', '```'].join('\n')],
   ['padded cells', CLEAN_FILE.replaceAll(',', ' , ')],
   ['a serial kept as text by a formula', CLEAN_FILE.replace('002100021', '="002100021"')],
   ['a serial kept as text by an apostrophe', CLEAN_FILE.replace('002100021', "'002100021")],
@@ -66,6 +67,7 @@ it.each([
     `Name\nTripod${',x'.repeat(CSV_LIMITS.columnCount)}`,
     /Row 2 has more than 200 columns/,
   ],
+  ['a quotation that never ends', `Name\n"${'Cable\n'.repeat(20_000)}`, /Row 2 is too long/],
   ['no content', '', /no gear/],
   ['only a header', 'Name,Serial\n', /no gear/],
 ])('refuses a file with %s', (_description, content, expectedMessage) => {

@@ -11,9 +11,12 @@ const ENCODING_MESSAGE =
   "This file isn't UTF-8 text. It may be Windows-1252, UTF-16 or a workbook. Save it as CSV UTF-8 and choose it again.";
 
 const DELIMITERS = [',', ';', '\t', '|'];
+// Also a ruled line, and the code fence around a pasted list.
+const BLANK_CELL_PATTERN = /^([-=_]*|```\w*)$/;
 const HEADER_SEARCH_ROW_COUNT = 20;
-// The parser scans ahead for the next delimiter after each quoted cell. Chunks bound that scan.
-const CHUNK_LENGTH = 64 * 1024;
+// The parser scans ahead after each quotation mark, which is quadratic without this bound. A row that
+// spans a whole chunk is refused.
+const CHUNK_LENGTH = 32 * 1024;
 
 export type CsvRow = {
   /** Counted from 1 with empty rows, as a spreadsheet shows it. */
@@ -45,19 +48,25 @@ function decodeText(bytes: Uint8Array): string {
 function parseRows(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
   const rows: CsvRow[] = [];
   let rowNumber = 0;
-  const config: Papa.ParseConfig<string[]> & { chunkSize: number } = {
-    delimiter,
-    newline: '\n',
-    chunkSize: CHUNK_LENGTH,
-    step({ data, errors }, parser) {
+
+  function readChunk({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser): void {
+    if (data.length === 0 && text !== '') {
+      throw new RuleError(`Row ${rowNumber + 1} is too long. Check it for an unclosed quotation mark.`);
+    }
+    const malformedIndexes = new Set(errors.map((error) => error.row));
+    for (const [index, rawCells] of data.entries()) {
       rowNumber += 1;
-      const cells = data.slice(0, CSV_LIMITS.columnCount + 1).map(cleanCell);
-      if (errors.length > 0) {
-        rows.push({ rowNumber, cells, malformedLineCount: data.join('').trimEnd().split('\n').length });
-      } else if (cells.some(Boolean)) rows.push({ rowNumber, cells });
-      if (rows.length >= maxRowCount) parser.abort();
-    },
-  };
+      if (!rawCells.some(Boolean)) continue;
+      const cells = rawCells.slice(0, CSV_LIMITS.columnCount + 1).map(cleanCell);
+      if (malformedIndexes.has(index)) {
+        rows.push({ rowNumber, cells, malformedLineCount: rawCells.join('').trimEnd().split('\n').length });
+      } else if (cells.some((cell) => !BLANK_CELL_PATTERN.test(cell))) rows.push({ rowNumber, cells });
+      if (rows.length >= maxRowCount) return parser.abort();
+    }
+  }
+
+  // The package's types declare `chunk` for files only, though text supports it too.
+  const config = { delimiter, newline: '\n' as const, chunkSize: CHUNK_LENGTH, chunk: readChunk };
   Papa.parse(text, config);
   return rows;
 }

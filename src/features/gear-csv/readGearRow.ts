@@ -58,10 +58,12 @@ export function findLayoutProblem(
   return undefined;
 }
 
-function findTextProblem({ name, serial, highValue }: RowTexts): string | undefined {
+function findTextProblem({ name, serial, highValue, purchaseDate }: RowTexts): string | undefined {
   if (TOTAL_PATTERN.test(name)) return 'This is a total, not an item';
   if (ROUNDED_SERIAL_PATTERN.test(serial))
     return `A spreadsheet rounded the serial to ${serial}. Format it as text`;
+  if (/^\d{5}$/.test(purchaseDate))
+    return `${purchaseDate} is a spreadsheet's day number. Format it as a date`;
   if (highValue && !YES_PATTERN.test(highValue) && !NO_PATTERN.test(highValue)) {
     return `High-value ${quoteCell(highValue)} isn't yes or no`;
   }

@@ -7,7 +7,7 @@ const CURRENCY_MARK_PATTERN = new RegExp(`^(?:${CURRENCY_MARK})|(?:${CURRENCY_MA
 const createAmountPattern = (groupSeparator: string, decimalSeparator: DecimalSeparator) => {
   const group = `[${groupSeparator}\\s'’]`;
   const grouped = `[1-9]\\d{0,2}(?:${group}\\d{3})+|[1-9]\\d?(?:${group}\\d{2})+${group}\\d{3}`;
-  return new RegExp(`^(?=.*\\d)(\\d*|${grouped})(?:[${decimalSeparator}](\\d*|-))?$`);
+  return new RegExp(`^(?=.*\\d)(\\d*|${grouped})(?:[${decimalSeparator}](\\d*|-))?(E\\+\\d\\d)?$`);
 };
 
 const AMOUNT_PATTERNS = { '.': createAmountPattern(',', '.'), ',': createAmountPattern('.', ',') };
@@ -17,9 +17,11 @@ export const findCurrencyMark = (text: string): string | undefined => CURRENCY_M
 
 /** Reads a non-negative amount such as "$1,299.00", rounded to the 3 decimals that the server stores. */
 export function parseAmount(text: string, decimalSeparator: DecimalSeparator): number | undefined {
-  const match = AMOUNT_PATTERNS[decimalSeparator].exec(text.replace(CURRENCY_MARK_PATTERN, '').trim());
+  // NFKC turns full-width digits and symbols into plain ones.
+  const numberText = text.normalize('NFKC').replace(CURRENCY_MARK_PATTERN, '').trim();
+  const match = AMOUNT_PATTERNS[decimalSeparator].exec(numberText);
   if (!match) return undefined;
-  const [, whole = '', fraction = ''] = match;
-  const amount = Number(`0${whole.replace(/\D/g, '')}.${fraction.replace('-', '')}`);
+  const [, whole = '', fraction = '', exponent = ''] = match;
+  const amount = Number(`0${whole.replace(/\D/g, '')}.${fraction.replace('-', '')}${exponent}`);
   return Math.round(amount * 1000) / 1000;
 }

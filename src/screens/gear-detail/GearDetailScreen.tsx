@@ -5,6 +5,7 @@ import { Button } from '../../components/button/Button';
 import { CategoryIcon } from '../../components/category-icon/CategoryIcon';
 import { FLAG_TONES } from '../../components/flag-badge/FlagBadge';
 import { IconButton } from '../../components/icon-button/IconButton';
+import { NameTitle } from '../../components/name-title/NameTitle';
 import { DeletedScreen } from '../../components/screen/DeletedScreen';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
@@ -49,7 +50,7 @@ export const GearDetailScreen = ({ navigation, route }: ScreenProps<'GearDetail'
       actions={<GearStatusActions gear={gear} isFlagged={flag !== undefined} />}
     >
       <ScrollContent className="gap-3">
-        <AppText variant="title">{gear.name}</AppText>
+        <NameTitle name={gear.name} />
         <Viewfinder tone={tone} className="flex-row items-center gap-5 p-5">
           <CategoryIcon category={gear.category} size={72} tone={tone} />
           <View className="flex-1">
