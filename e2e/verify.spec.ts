@@ -92,7 +92,7 @@ test('a second device shows a placeholder until a restart lets the upload finish
   await page.reload();
   await page.unroute('**/photos');
 
-  await expect(findText(secondPage, 'Photo backed up')).toBeVisible({ timeout: 90_000 });
+  await expect(findText(secondPage, 'Photo taken while packing')).toBeVisible({ timeout: 90_000 });
   await expectPhoto(secondPage);
   await secondPage.close();
 });

@@ -93,7 +93,7 @@ test('no serial, long names and the photos of a report', async ({ page }) => {
     element.scrollIntoView({ block: 'center' }),
   );
   await captureScreen(page, 'report-photos');
-  await press(page, /Mavic 3 Pro, Photo backed up/);
+  await press(page, /Mavic 3 Pro, Photo taken while packing/);
   await captureScreen(page, 'report-photo-enlarged');
 });
 

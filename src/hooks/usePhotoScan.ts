@@ -6,6 +6,10 @@ import { useServices } from './useServices';
 /** Why the last attempt gave no photo. */
 export type CameraProblem = Exclude<Capture['status'], 'taken'> | 'failed';
 
+/** Another attempt would end the same way. */
+export const isCameraUnusable = (problem: CameraProblem | undefined): boolean =>
+  problem === 'denied' || problem === 'unavailable';
+
 /** `text` is `null` if the text reader failed. */
 export type Scan = { uri: string; text: string | null };
 

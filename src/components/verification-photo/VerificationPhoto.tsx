@@ -12,8 +12,8 @@ type Props = { photoPath: string; label: string };
 
 function describePhoto({ uri, isWaiting }: ReturnType<typeof useStoredPhoto>): string {
   if (uri === undefined) return 'Loading the photo';
-  if (uri === null) return "Photo hasn't arrived on this phone yet";
-  return isWaiting ? 'Photo waiting to upload' : 'Photo backed up';
+  if (uri === null) return "Photo hasn't arrived yet";
+  return isWaiting ? 'Photo waiting to upload' : 'Photo taken while packing';
 }
 
 /** A row with the photo's thumbnail, or a placeholder until the photo has arrived. A tap enlarges it. */

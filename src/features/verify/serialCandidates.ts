@@ -6,7 +6,7 @@ const MAX_CAPTION_LENGTH = 24;
 
 const WORD = /[a-z\d]+(?:[-\u2010-\u2015][a-z\d]+)*/gi;
 /** A serial printed in groups, such as "0320 2100 4417" or "AB 1234". */
-const GROUPED_WORDS = /\b(?:(?!SN|NO)[A-Z]{1,3}|[A-Z]*\d[A-Z\d]*)(?: [A-Z]*\d[A-Z\d]*)+\b/g;
+const GROUPED_WORDS = /\b(?:(?!SN|NO)[A-Z]{1,3}(?= \d)|[A-Z]*\d[A-Z\d]*)(?: [A-Z]*\d[A-Z\d]*)+\b/g;
 const SERIAL_CAPTION = /\b(?:s\/?n|serial(?: number)?|no)[\s.:#]*$/i;
 const CAPTION_WORD = /^(?:serial|number)$/i;
 const MEASUREMENT = /^[\d-]+(?:v|ma|mah|w|wh|hz|mm|gb)$/i;

@@ -9,7 +9,7 @@ import type { CameraProblem } from '../../hooks/usePhotoScan';
 
 export const CAMERA_PROBLEMS = {
   denied: {
-    title: 'Camera is off',
+    title: 'No camera access',
     message: 'Allow camera access in Settings, or pack this item with a reason.',
   },
   unavailable: { title: 'No camera found', message: 'This device has no camera that Kitcall can use.' },
@@ -36,7 +36,7 @@ export const PhotoFrame = ({ photoUri, cameraProblem, category }: Props) => {
     <Viewfinder className="grow items-center justify-center gap-4 p-5">
       <CategoryIcon category={category} size={96} />
       <AppText tone="muted" className="text-center">
-        {cameraProblem === 'cancelled' ? 'No photo was taken.' : 'Get close and keep glare off the label.'}
+        {cameraProblem === 'cancelled' ? 'No photo was taken.' : 'Get close and avoid glare.'}
       </AppText>
     </Viewfinder>
   );

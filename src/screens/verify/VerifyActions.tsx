@@ -4,6 +4,7 @@ import { ButtonRow } from '../../components/button-row/ButtonRow';
 import { OpenSettingsButton } from '../../components/serial-scan/OpenSettingsButton';
 import { getShootItemId } from '../../features/records/naturalIds';
 import type { ShootItem } from '../../features/records/types';
+import { isCameraUnusable } from '../../hooks/usePhotoScan';
 import { useRecords } from '../../hooks/useRecords';
 import type { VerificationFlow } from './useVerification';
 
@@ -26,7 +27,7 @@ export const VerifyActions = ({ item, flow, hasSerial, onOverride }: Props) => {
     onPress: flow.takePhoto,
   };
 
-  if (cameraProblem === 'denied' || cameraProblem === 'unavailable') {
+  if (isCameraUnusable(cameraProblem)) {
     return (
       <>
         <Button label={OVERRIDE_LABEL} variant="primary" onPress={onOverride} />

@@ -11,6 +11,7 @@ import type { ShootItem } from '../../features/records/types';
 import { getSerial } from '../../features/verify/serial';
 import { useUploadState } from '../../hooks/useAccountPhotos';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { isCameraUnusable } from '../../hooks/usePhotoScan';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { overrideReasonSchema } from '../../validation/overrideReasonSchema';
@@ -60,7 +61,7 @@ const Verify = ({ item }: { item: ShootItem }) => {
           <AppText variant="heading" numberOfLines={2}>
             {item.nameSnapshot}
           </AppText>
-          {!flow.photoUri && (
+          {!flow.photoUri && !isCameraUnusable(flow.cameraProblem) && (
             <AppText tone="muted">
               {serial ? 'Photograph the serial label.' : 'No serial on file, so a photo is enough.'}
             </AppText>

@@ -15,6 +15,8 @@ import { useCommitWithPhoto } from '../../hooks/useCommitWithPhoto';
 import { type Scan, usePhotoScan } from '../../hooks/usePhotoScan';
 import { useServices } from '../../hooks/useServices';
 
+const MATCH_MESSAGE = 'Serial matched. Packed.';
+
 /** The state and the actions of Verify. It calls `onDone` when nothing is left to do. */
 export function useVerification(item: ShootItem, onDone: () => void) {
   const { records } = useAccount().store;
@@ -42,11 +44,11 @@ export function useVerification(item: ShootItem, onDone: () => void) {
     const verifyResult = kind === 'match' ? 'match' : 'none';
     if (!commitWithPhoto(uri, (_, photoPath) => packWithPhoto(records, item.id, photoPath, verifyResult)))
       return;
-    if (kind === 'match') return finish(`Serial matched. ${item.nameSnapshot} is packed.`);
+    if (kind === 'match') return finish(MATCH_MESSAGE);
 
     const canSaveSerial = kind === 'noSerial' && records.get('gearItem', item.gearId) !== undefined;
     const candidates = canSaveSerial ? listSerialCandidates(text ?? '') : [];
-    if (candidates.length === 0) return finish(`Photo saved. ${item.nameSnapshot} is packed.`);
+    if (candidates.length === 0) return finish('Photo saved. Packed.');
     haptics.play('success');
     setSerialCandidates(candidates);
   }
@@ -63,7 +65,7 @@ export function useVerification(item: ShootItem, onDone: () => void) {
     const isSaved =
       scan &&
       commitWithPhoto(scan.uri, (_, photoPath) => packMatchedGear(records, item.shootId, gear.id, photoPath));
-    if (isSaved) finish(`Serial matched. ${gear.name} is packed.`);
+    if (isSaved) finish(MATCH_MESSAGE);
   }
 
   function override(reason: string): boolean {

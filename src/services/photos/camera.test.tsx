@@ -6,7 +6,7 @@ import { check, request } from 'react-native-permissions';
 import { deviceCamera } from './camera';
 
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },

@@ -5,7 +5,7 @@ import ReactNativeFormData from 'react-native/Libraries/Network/FormData';
 import { devicePhotoFiles } from './devicePhotoFiles';
 
 // expo-file-system brings its own in-memory native module for Jest.
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
