@@ -11,13 +11,15 @@ const DEV_RATE_LIMITS = {
   RATE_LIMIT_RESET_REQUESTS: '1000000',
 };
 
+// Tests use these levels, and read the mail from the mailer.
+const QUIET_LOG_LEVELS = ['silent', 'error'];
+
 /** Stands in for Apple and the SMTP server, unless `environment` configures the real ones. */
 export function createDevAuthDependencies({ core, environment }: DevContext) {
   const configured = createAuthDependencies(core, { ...DEV_RATE_LIMITS, ...environment });
   const localAppleServer = new LocalAppleServer();
-  // Tests set a LOG_LEVEL below warn, and read the mail from the mailer instead.
   const printingMailer = new PrintingMailer((text) => {
-    if (core.logger.isLevelEnabled('warn')) console.log(text);
+    if (!QUIET_LOG_LEVELS.includes(core.config.LOG_LEVEL)) console.log(text);
   });
   return {
     ...configured,

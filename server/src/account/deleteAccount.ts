@@ -25,14 +25,11 @@ const deleteUserRows = (database: Queryable, ownerId: string) =>
 
 /** A failure of Google, Apple or the photo store is logged and does not stop the deletion. */
 export async function deleteAccount(dependencies: Dependencies, ownerId: string): Promise<void> {
-  const createErrorLogger = (message: string) => (error: unknown) =>
-    dependencies.logger.error({ err: error }, message);
-
-  await unlinkCalendar(dependencies, ownerId).catch(createErrorLogger('Unlinking the calendar failed'));
+  await unlinkCalendar(dependencies, ownerId);
   const user = await deleteUserRows(dependencies.database, ownerId);
   if (!user) return;
-  await Promise.all([
-    deleteAccountPhotoFiles(dependencies, ownerId).catch(createErrorLogger('Deleting photo files failed')),
-    revokeAppleGrant(dependencies, user).catch(createErrorLogger('Revoking the Apple grant failed')),
-  ]);
+  await deleteAccountPhotoFiles(dependencies, ownerId);
+  await revokeAppleGrant(dependencies, user).catch((error: unknown) =>
+    dependencies.logger.error({ err: error }, 'Revoking the Apple grant failed'),
+  );
 }
