@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
 import { createToken, hashToken } from '../crypto/tokens.js';
 import type { Queryable } from '../database/database.js';
+import { definePreparedQuery } from '../database/definePreparedQuery.js';
 import { ApiError } from '../http/ApiError.js';
 import { deletedAccountTokens, sessions } from './tables.js';
 
@@ -19,22 +20,12 @@ export const createUnauthorizedError = () =>
 export const createAccountDeletedError = () =>
   new ApiError(401, 'account_deleted', 'The account of the bearer token was deleted');
 
-const prepareSessionQuery = (database: Queryable) =>
+const selectSession = definePreparedQuery('select_session', (database) =>
   database
     .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session');
-
-// Every authenticated request runs this query, so it is built and planned once for each database.
-const sessionQueries = new WeakMap<Queryable, ReturnType<typeof prepareSessionQuery>>();
-
-async function findSession(database: Queryable, tokenHash: string): Promise<Session | undefined> {
-  const query = sessionQueries.get(database) ?? prepareSessionQuery(database);
-  sessionQueries.set(database, query);
-  const [session] = await query.execute({ tokenHash });
-  return session;
-}
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
 
 const isDeletedAccountToken = async (database: Queryable, tokenHash: string) =>
   (await database.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, tokenHash))) > 0;
@@ -58,7 +49,7 @@ export async function authenticateRequest(database: Queryable, request: Request)
   if (!token) throw createUnauthorizedError();
 
   const tokenHash = hashToken(token);
-  const session = await findSession(database, tokenHash);
+  const [session] = await selectSession(database, { tokenHash });
   if (!session && (await isDeletedAccountToken(database, tokenHash))) throw createAccountDeletedError();
   if (!session || session.expiresAt.getTime() <= Date.now()) throw createUnauthorizedError();
 

@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { calendarLinks } from '../calendar/tables.js';
 import type { Queryable } from '../database/database.js';
+import { definePreparedQuery } from '../database/definePreparedQuery.js';
 import { createAccountDeletedError, createSession } from './sessions.js';
 import { users } from './tables.js';
 
@@ -25,12 +26,8 @@ export const authResponseSchema = z
 export type User = z.output<typeof userSchema>;
 export type AuthResponse = z.output<typeof authResponseSchema>;
 
-/** Returns the user as the API shows it, with the user's latest sync cursor. */
-export async function getUser(
-  database: Queryable,
-  userId: string,
-): Promise<{ user: User; lastSyncedAt: number }> {
-  const [row] = await database
+const selectUser = definePreparedQuery('select_user', (database) =>
+  database
     .select({
       email: users.email,
       createdAt: users.createdAt,
@@ -40,7 +37,15 @@ export async function getUser(
     })
     .from(users)
     .leftJoin(calendarLinks, eq(calendarLinks.ownerId, users.id))
-    .where(eq(users.id, userId));
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
+
+/** Returns the user as the API shows it, with the user's latest sync cursor. */
+export async function getUser(
+  database: Queryable,
+  userId: string,
+): Promise<{ user: User; lastSyncedAt: number }> {
+  const [row] = await selectUser(database, { userId });
   if (!row) throw createAccountDeletedError();
 
   const user = {

@@ -4,7 +4,13 @@ import { sessions } from '../../src/auth/tables.js';
 import { hashToken } from '../../src/crypto/tokens.js';
 import { buildGear, buildWrite } from '../support/builders.js';
 import { PASSWORD, startTestServer } from '../support/testServer.js';
-import { createFilledAccount, findRows, findRowsByTable, listPhotoFiles, uploadPhoto } from './filledAccount.js';
+import {
+  createFilledAccount,
+  findRows,
+  findRowsByTable,
+  listPhotoFiles,
+  uploadPhoto,
+} from './filledAccount.js';
 
 const server = await startTestServer();
 const { anonymous, createClient, dataDirectory, dependencies, signUp } = server;
@@ -47,7 +53,10 @@ it('has a test account with rows in every table that can hold account data', asy
   const rowsByTable = await findRowsByTable(dependencies, user.id);
 
   const tablesWithoutRows = Object.keys(rowsByTable).filter((name) => rowsByTable[name].length === 0);
-  expect(tablesWithoutRows.sort(), 'add rows of a new table to createFilledAccount').toEqual(['deleted_account_tokens', 'rate_limits']);
+  expect(tablesWithoutRows.sort(), 'add rows of a new table to createFilledAccount').toEqual([
+    'deleted_account_tokens',
+    'rate_limits',
+  ]);
 });
 
 it('leaves no row in any table', async () => {
@@ -55,7 +64,8 @@ it('leaves no row in any table', async () => {
 
   await client.delete('/account').expect(204);
 
-  for (const text of [user.id, user.email, privateText]) expect(await findRows(dependencies, text)).toEqual([]);
+  for (const text of [user.id, user.email, privateText])
+    expect(await findRows(dependencies, text)).toEqual([]);
 });
 
 it('deletes the photo files', async () => {

@@ -6,7 +6,10 @@ const { anonymous, signUp } = await startTestServer({
 });
 
 const submitForm = (fields) =>
-  anonymous.post('/delete-account').type('form').send({ password: PASSWORD, confirmation: 'DELETE', ...fields });
+  anonymous
+    .post('/delete-account')
+    .type('form')
+    .send({ password: PASSWORD, confirmation: 'DELETE', ...fields });
 
 it('shows the form and the support address', async () => {
   const { text } = await anonymous.get('/delete-account').expect(200).expect('Content-Type', /html/);
@@ -26,7 +29,10 @@ it('deletes the account', async () => {
 it('keeps the account after a wrong password', async () => {
   const { client, user } = await signUp();
 
-  await submitForm({ email: user.email, password: 'not the password' }).expect(401, /Wrong email or password/);
+  await submitForm({ email: user.email, password: 'not the password' }).expect(
+    401,
+    /Wrong email or password/,
+  );
 
   await client.get('/sync').expect(200);
 });

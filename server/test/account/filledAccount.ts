@@ -4,11 +4,24 @@ import pg from 'pg';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { FAKE_CODES } from '../../dev/fakeCalendarSource.js';
-import { buildDelete, buildFlag, buildGear, buildKit, buildKitItem, buildShoot, buildShootItem, buildWrite, listStatuses } from '../support/builders.js';
+import {
+  buildDelete,
+  buildFlag,
+  buildGear,
+  buildKit,
+  buildKitItem,
+  buildShoot,
+  buildShootItem,
+  buildWrite,
+  listStatuses,
+} from '../support/builders.js';
 
-export const PHOTO = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'green' } }).jpeg().toBuffer();
+export const PHOTO = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'green' } })
+  .jpeg()
+  .toBuffer();
 
-export const uploadPhoto = (client, id = randomUUID()) => client.post('/photos').field('id', id).attach('photo', PHOTO, 'photo.jpg');
+export const uploadPhoto = (client, id = randomUUID()) =>
+  client.post('/photos').field('id', id).attach('photo', PHOTO, 'photo.jpg');
 
 async function startCalendarLink(client) {
   const { body } = await client.post('/calendar/authorization').expect(200);
@@ -38,7 +51,10 @@ export async function createFilledAccount({ signUp, anonymous, dependencies }) {
   const results = await account.push(buildWrite(1, ...changes, buildDelete(buildGear())));
   expect(listStatuses(results)).toEqual(['applied']);
 
-  await client.post('/calendar/link').send(await startCalendarLink(client)).expect(204);
+  await client
+    .post('/calendar/link')
+    .send(await startCalendarLink(client))
+    .expect(204);
   const pendingCalendarLink = await startCalendarLink(client);
   await anonymous.post('/auth/reset-code').send({ email: user.email }).expect(204);
   const [resetCode] = dependencies.printingMailer.listResetCodes(user.email);
@@ -48,7 +64,9 @@ export async function createFilledAccount({ signUp, anonymous, dependencies }) {
 
 /** Returns the rows that contain `text` in any column, for every table in the database's catalog. */
 export async function findRowsByTable({ database }, text: string): Promise<Record<string, string[]>> {
-  const { rows: tables } = await database.$client.query("select tablename from pg_tables where schemaname = 'public'");
+  const { rows: tables } = await database.$client.query(
+    "select tablename from pg_tables where schemaname = 'public'",
+  );
   const rowsByTable = {};
   for (const { tablename } of tables) {
     const { rows } = await database.$client.query(
@@ -60,7 +78,8 @@ export async function findRowsByTable({ database }, text: string): Promise<Recor
   return rowsByTable;
 }
 
-export const findRows = async (dependencies, text: string) => Object.values(await findRowsByTable(dependencies, text)).flat();
+export const findRows = async (dependencies, text: string) =>
+  Object.values(await findRowsByTable(dependencies, text)).flat();
 
 export async function listPhotoFiles(dataDirectory: string, userId: string) {
   const entries = await readdir(dataDirectory, { recursive: true, withFileTypes: true });

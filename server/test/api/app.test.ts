@@ -43,5 +43,8 @@ it.each([
   ['/auth/reset-code', { email: createEmail() }],
   ['/auth/apple', { identityToken: 'token', authorizationCode: 'code', nonce: 'nonce' }],
 ])('answers not_configured at %s', async (path, body) => {
-  await anonymous.post(path).send(body).expect(404, /not_configured/);
+  await anonymous
+    .post(path)
+    .send(body)
+    .expect(404, /not_configured/);
 });

@@ -46,7 +46,9 @@ describe.each(operations.filter(({ requestBody }) => requestBody))('$name', (ope
     ['Content-Type', `${operation.contentType}; charset=unknown`],
     ['Content-Encoding', 'gzip'],
   ])('refuses a body with %s: %s', async (headerName, value) => {
-    const response = await sendRequest(account.client, operation, { rawBody: '{}' }).set(headerName, value).expect(400);
+    const response = await sendRequest(account.client, operation, { rawBody: '{}' })
+      .set(headerName, value)
+      .expect(400);
 
     expectDocumentedResponse(operation, response);
   });
@@ -60,6 +62,9 @@ it('rejects a write that is nested 100,000 levels deep', async () => {
   expect(body.results[0].status).toBe('rejected');
 });
 
-it.each(operations.filter(({ path }) => path.includes('{')))('$name refuses invalid percent-encoding', async ({ method, path }) => {
-  await account.client[method](path.replaceAll(/\{\w+\}/g, '%E0%A4%A')).expect(400, /invalid_request/);
-});
+it.each(operations.filter(({ path }) => path.includes('{')))(
+  '$name refuses invalid percent-encoding',
+  async ({ method, path }) => {
+    await account.client[method](path.replaceAll(/\{\w+\}/g, '%E0%A4%A')).expect(400, /invalid_request/);
+  },
+);

@@ -3,11 +3,19 @@ import { expect, it } from 'vitest';
 import { loadAuthConfig } from '../../src/auth/authConfig.js';
 import { loadConfig } from '../../src/config.js';
 
-const REQUIRED = { DATABASE_URL: 'postgres://user:secret@127.0.0.1/kitcall', ENCRYPTION_KEY: 'ab'.repeat(32) };
+const REQUIRED = {
+  DATABASE_URL: 'postgres://user:secret@127.0.0.1/kitcall',
+  ENCRYPTION_KEY: 'ab'.repeat(32),
+};
 const APPLE_IDS = { APPLE_BUNDLE_ID: 'app.kitcall', APPLE_TEAM_ID: 'TEAM', APPLE_KEY_ID: 'KEY' };
 
 it('has defaults for everything but the database and the key', () => {
-  expect(loadConfig(REQUIRED)).toEqual({ ...REQUIRED, PORT: 3000, LOG_LEVEL: 'info', TRUSTED_PROXY_COUNT: 0 });
+  expect(loadConfig(REQUIRED)).toEqual({
+    ...REQUIRED,
+    PORT: 3000,
+    LOG_LEVEL: 'info',
+    TRUSTED_PROXY_COUNT: 0,
+  });
 });
 
 it('names every missing variable', () => {
@@ -28,7 +36,12 @@ it('turns mail and Apple off, and limits rates, by default', () => {
   expect(loadAuthConfig({})).toEqual({
     mail: null,
     apple: null,
-    rateLimits: { RATE_LIMIT_WRONG_PASSWORDS: 10, RATE_LIMIT_SIGN_INS: 300, RATE_LIMIT_SIGN_UPS: 60, RATE_LIMIT_RESET_REQUESTS: 30 },
+    rateLimits: {
+      RATE_LIMIT_WRONG_PASSWORDS: 10,
+      RATE_LIMIT_SIGN_INS: 300,
+      RATE_LIMIT_SIGN_UPS: 60,
+      RATE_LIMIT_RESET_REQUESTS: 30,
+    },
   });
 });
 
@@ -44,7 +57,10 @@ it.each([
 
 it('reads an Apple key whose line breaks are escaped', () => {
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const APPLE_PRIVATE_KEY = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString().replaceAll('\n', '\\n');
+  const APPLE_PRIVATE_KEY = privateKey
+    .export({ type: 'pkcs8', format: 'pem' })
+    .toString()
+    .replaceAll('\n', '\\n');
 
   const { apple } = loadAuthConfig({ ...APPLE_IDS, APPLE_PRIVATE_KEY });
 

@@ -17,7 +17,8 @@ const ajv = addFormats(new Ajv2020({ strict: false }));
 const validatorsBySchema = new Map();
 
 function listSchemaErrors(schema, value) {
-  if (!validatorsBySchema.has(schema)) validatorsBySchema.set(schema, ajv.compile({ ...schema, components: document.components }));
+  if (!validatorsBySchema.has(schema))
+    validatorsBySchema.set(schema, ajv.compile({ ...schema, components: document.components }));
   const validate = validatorsBySchema.get(schema);
   return validate(value) ? [] : validate.errors;
 }
@@ -35,16 +36,22 @@ export function expectDocumentedResponse(operation, { status, type, body, text }
 
 const toText = (value) => (typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed();
 
-const toSearchText = (fields) => new URLSearchParams(Object.entries(fields).map(([name, value]) => [name, toText(value)])).toString();
+const toSearchText = (fields) =>
+  new URLSearchParams(Object.entries(fields).map(([name, value]) => [name, toText(value)])).toString();
 
 /** Encodes `body` as the operation's content type. `rawBody` is sent as it is. */
-export function sendRequest(client, { method, path, contentType }, { params = {}, query = {}, body, rawBody } = {}) {
+export function sendRequest(
+  client,
+  { method, path, contentType },
+  { params = {}, query = {}, body, rawBody } = {},
+) {
   const url = path.replaceAll(/\{(\w+)\}/g, (_, name) => encodeURIComponent(toText(params[name] ?? name)));
   const request = client[method](url).query(toSearchText(query));
   if (rawBody !== undefined) return request.type(contentType).send(rawBody);
   if (body === undefined) return request;
   if (contentType === 'application/json') return request.type(contentType).send(JSON.stringify(body));
-  if (contentType !== 'multipart/form-data') return request.type(contentType).send(toSearchText(Object(body)));
+  if (contentType !== 'multipart/form-data')
+    return request.type(contentType).send(toSearchText(Object(body)));
   for (const [name, value] of Object.entries(Object(body))) {
     if (Buffer.isBuffer(value)) request.attach(name, value, 'file');
     else request.field(name, toText(value));

@@ -23,7 +23,19 @@ it.each(operations)('logs no secret for $name', async (operation) => {
 
   await expect.poll(() => logText).toContain(`"statusCode":${status}`);
   const { token, user, privateText, lockboxCode, resetCode, pendingCalendarLink } = account;
-  const secrets = [PASSWORD, NEW_PASSWORD, token, user.email, privateText, lockboxCode, resetCode, pendingCalendarLink.state, body.token, input?.body?.identityToken, '127.0.0.1'];
+  const secrets = [
+    PASSWORD,
+    NEW_PASSWORD,
+    token,
+    user.email,
+    privateText,
+    lockboxCode,
+    resetCode,
+    pendingCalendarLink.state,
+    body.token,
+    input?.body?.identityToken,
+    '127.0.0.1',
+  ];
   for (const secret of secrets.filter(Boolean)) expect(logText).not.toContain(secret);
 });
 
@@ -32,7 +44,10 @@ it('logs the SQLSTATE of a failed query without its values', async () => {
   await dependencies.database.$client.query("alter table shoots add check (title <> 'Refused title')");
   const shoot = buildShoot({ title: 'Refused title', notes: 'Side gate\n    at the hidden key' });
 
-  await client.post('/sync').send({ writes: [buildWrite(1, shoot)] }).expect(500);
+  await client
+    .post('/sync')
+    .send({ writes: [buildWrite(1, shoot)] })
+    .expect(500);
 
   expect(logText).toContain('"code":"23514"');
   expect(logText).not.toMatch(/Refused title|Side gate|hidden key/);

@@ -13,11 +13,18 @@ const deletedAccount = await signUp();
 await deletedAccount.client.delete('/account').expect(204);
 
 it('has an up-to-date openapi.json', () => {
-  expect(document, 'run `npm run generate`').toEqual(JSON.parse(JSON.stringify(createOpenApiDocument(routes))));
+  expect(document, 'run `npm run generate`').toEqual(
+    JSON.parse(JSON.stringify(createOpenApiDocument(routes))),
+  );
 });
 
 it('serves only these routes without a token', () => {
-  expect(operations.filter(({ isPublic }) => isPublic).map(({ name }) => name).sort()).toEqual([
+  expect(
+    operations
+      .filter(({ isPublic }) => isPublic)
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual([
     'get /auth/options',
     'get /calendar/callback',
     'get /delete-account',
@@ -35,7 +42,11 @@ it('serves only these routes without a token', () => {
 it.each(operations)('$name answers valid input as documented', async (operation) => {
   const account = await createFilledAccount(server);
 
-  const response = await sendRequest(account.client, operation, await buildValidInput(operation, account, dependencies));
+  const response = await sendRequest(
+    account.client,
+    operation,
+    await buildValidInput(operation, account, dependencies),
+  );
 
   expect(response.status, response.text).toBeLessThan(400);
   expectDocumentedResponse(operation, response);
@@ -57,11 +68,16 @@ describe.each(operations.filter(({ isPublic }) => !isPublic))('$name', (operatio
     const [owner, otherUser] = [await createFilledAccount(server), await signUp()];
     const rowsBefore = await findRows(dependencies, owner.user.id);
 
-    const response = await sendRequest(otherUser.client, operation, await buildValidInput(operation, owner, dependencies));
+    const response = await sendRequest(
+      otherUser.client,
+      operation,
+      await buildValidInput(operation, owner, dependencies),
+    );
 
     expectDocumentedResponse(operation, response);
     expect(response.type).not.toMatch(/^image/);
-    for (const text of [owner.user.id, owner.user.email, owner.privateText, owner.lockboxCode]) expect(response.text).not.toContain(text);
+    for (const text of [owner.user.id, owner.user.email, owner.privateText, owner.lockboxCode])
+      expect(response.text).not.toContain(text);
     expect(await findRows(dependencies, owner.user.id)).toEqual(rowsBefore);
     expect(await listPhotoFiles(dataDirectory, owner.user.id)).toHaveLength(1);
   });

@@ -7,7 +7,13 @@ export const NEW_PASSWORD = 'a different passphrase';
 
 const listWrites = ({ changes }) => [
   ...changes.map((change) => buildWrite(2, change)),
-  buildWrite(3, buildUpdate(changes.find(({ entity }) => entity === 'gearItem'), { name: 'Renamed' })),
+  buildWrite(
+    3,
+    buildUpdate(
+      changes.find(({ entity }) => entity === 'gearItem'),
+      { name: 'Renamed' },
+    ),
+  ),
   ...changes.map((change) => buildWrite(4, buildDelete(change))),
 ];
 
@@ -15,11 +21,17 @@ const listWrites = ({ changes }) => [
 const INPUT_BUILDERS = {
   'post /auth/signup': () => ({ body: { email: createEmail(), password: PASSWORD } }),
   'post /auth/login': ({ user }) => ({ body: { email: user.email, password: PASSWORD } }),
-  'post /auth/apple': async (_account, { localAppleServer }) => ({ body: await localAppleServer.createCredential({ sub: randomUUID() }) }),
+  'post /auth/apple': async (_account, { localAppleServer }) => ({
+    body: await localAppleServer.createCredential({ sub: randomUUID() }),
+  }),
   'post /auth/change-password': () => ({ body: { currentPassword: PASSWORD, newPassword: NEW_PASSWORD } }),
   'post /auth/reset-code': ({ user }) => ({ body: { email: user.email } }),
-  'post /auth/reset-password': ({ user, resetCode }) => ({ body: { email: user.email, code: resetCode, newPassword: NEW_PASSWORD } }),
-  'post /delete-account': ({ user }) => ({ body: { email: user.email, password: PASSWORD, confirmation: 'DELETE' } }),
+  'post /auth/reset-password': ({ user, resetCode }) => ({
+    body: { email: user.email, code: resetCode, newPassword: NEW_PASSWORD },
+  }),
+  'post /delete-account': ({ user }) => ({
+    body: { email: user.email, password: PASSWORD, confirmation: 'DELETE' },
+  }),
   'post /sync': (account) => ({ body: { writes: listWrites(account) } }),
   'get /sync': () => ({ query: { since: new Date(0).toISOString() } }),
   'post /photos': ({ photo }) => ({ body: { id: photo.id, photo: PHOTO } }),
@@ -30,4 +42,5 @@ const INPUT_BUILDERS = {
 };
 
 /** Returns input with which `operation` succeeds for `account`. It names that account's own ids. */
-export const buildValidInput = async (operation, account, dependencies) => INPUT_BUILDERS[operation.name]?.(account, dependencies);
+export const buildValidInput = async (operation, account, dependencies) =>
+  INPUT_BUILDERS[operation.name]?.(account, dependencies);

@@ -5,7 +5,9 @@ import { LocalAppleServer } from '../../dev/LocalAppleServer.js';
 import { findRows } from '../account/filledAccount.js';
 import { createEmail, PASSWORD, startTestServer } from '../support/testServer.js';
 
-const { anonymous, createClient, dependencies, signUp } = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
+const { anonymous, createClient, dependencies, signUp } = await startTestServer({
+  environment: { LOG_LEVEL: 'silent' },
+});
 const { localAppleServer, printingMailer } = dependencies;
 
 const createCredential = (claims = {}) => localAppleServer.createCredential({ sub: randomUUID(), ...claims });
@@ -53,7 +55,10 @@ it('does not link to a password account with the same email', async () => {
 
   const appleSession = await signIn({ email: user.email });
 
-  const { body } = await anonymous.post('/auth/login').send({ email: user.email, password: PASSWORD }).expect(200);
+  const { body } = await anonymous
+    .post('/auth/login')
+    .send({ email: user.email, password: PASSWORD })
+    .expect(200);
   expect(appleSession.user.id).not.toBe(user.id);
   expect(body.user.id).toBe(user.id);
 });
@@ -88,7 +93,10 @@ it('refuses a token that another key signed', async () => {
 it('refuses an unsigned token', async () => {
   const credential = await createCredential();
 
-  await expectRefusal({ ...credential, identityToken: new UnsecuredJWT(decodeJwt(credential.identityToken)).encode() });
+  await expectRefusal({
+    ...credential,
+    identityToken: new UnsecuredJWT(decodeJwt(credential.identityToken)).encode(),
+  });
 });
 
 it('refuses a credential that was used before', async () => {

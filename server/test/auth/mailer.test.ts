@@ -23,7 +23,10 @@ async function startSmtpServer({ recipientReply = '250 OK' } = {}) {
   await once(server, 'listening');
   onTestFinished(() => void server.close());
   const { port } = server.address() as AddressInfo;
-  const mailer = createSmtpMailer({ SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'Kitcall <mail@example.com>' });
+  const mailer = createSmtpMailer({
+    SMTP_URL: `smtp://127.0.0.1:${port}`,
+    MAIL_FROM: 'Kitcall <mail@example.com>',
+  });
   return { mailer, lines };
 }
 
@@ -33,7 +36,12 @@ it('delivers a message to the configured SMTP server', async () => {
   await mailer.sendMessage(MESSAGE);
 
   expect(lines).toEqual(
-    expect.arrayContaining(['MAIL FROM:<mail@example.com>', 'RCPT TO:<user@example.com>', 'Subject: Subject line', 'Body text']),
+    expect.arrayContaining([
+      'MAIL FROM:<mail@example.com>',
+      'RCPT TO:<user@example.com>',
+      'Subject: Subject line',
+      'Body text',
+    ]),
   );
 });
 

@@ -6,7 +6,8 @@ const { anonymous, createClient, dependencies, signUp } = await startTestServer(
 
 const NEW_PASSWORD = 'a different passphrase';
 
-const postSignUp = (fields) => anonymous.post('/auth/signup').send({ email: createEmail(), password: PASSWORD, ...fields });
+const postSignUp = (fields) =>
+  anonymous.post('/auth/signup').send({ email: createEmail(), password: PASSWORD, ...fields });
 const logIn = (email, password = PASSWORD) => anonymous.post('/auth/login').send({ email, password });
 
 describe('sign-up', () => {
@@ -17,7 +18,13 @@ describe('sign-up', () => {
 
     expect(body).toEqual({
       token: expect.any(String),
-      user: { id: expect.any(String), email, createdAt: expect.any(String), calendarLinked: false, cleanRunCount: 0 },
+      user: {
+        id: expect.any(String),
+        email,
+        createdAt: expect.any(String),
+        calendarLinked: false,
+        cleanRunCount: 0,
+      },
     });
   });
 
@@ -118,7 +125,10 @@ describe('password change', () => {
   it('leaves no session of a simultaneous sign-in with the old password', async () => {
     const { client, user } = await signUp();
 
-    const [, ...signIns] = await Promise.all([changePassword(client).expect(204), ...Array.from({ length: 8 }, () => logIn(user.email))]);
+    const [, ...signIns] = await Promise.all([
+      changePassword(client).expect(204),
+      ...Array.from({ length: 8 }, () => logIn(user.email)),
+    ]);
 
     for (const { body } of signIns) await createClient(body.token).get('/sync').expect(401);
   });

@@ -4,13 +4,16 @@ import { passwordResetCodes } from '../../src/auth/tables.js';
 import { findRows } from '../account/filledAccount.js';
 import { createEmail, PASSWORD, startTestServer } from '../support/testServer.js';
 
-const { anonymous, createClient, dependencies, signUp } = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
+const { anonymous, createClient, dependencies, signUp } = await startTestServer({
+  environment: { LOG_LEVEL: 'silent' },
+});
 const { database, printingMailer } = dependencies;
 
 const NEW_PASSWORD = 'a different passphrase';
 
 const postCodeRequest = (email) => anonymous.post('/auth/reset-code').send({ email });
-const resetPassword = (email, code) => anonymous.post('/auth/reset-password').send({ email, code, newPassword: NEW_PASSWORD });
+const resetPassword = (email, code) =>
+  anonymous.post('/auth/reset-password').send({ email, code, newPassword: NEW_PASSWORD });
 
 async function signUpAndRequestCode() {
   const account = await signUp();
@@ -52,7 +55,10 @@ it('accepts a code once, even in simultaneous requests', async () => {
 
 it('refuses an expired code', async () => {
   const { user, email, code } = await signUpAndRequestCode();
-  await database.update(passwordResetCodes).set({ expiresAt: new Date(Date.now() - 1) }).where(eq(passwordResetCodes.ownerId, user.id));
+  await database
+    .update(passwordResetCodes)
+    .set({ expiresAt: new Date(Date.now() - 1) })
+    .where(eq(passwordResetCodes.ownerId, user.id));
 
   await resetPassword(email, code).expect(401, /invalid_code/);
 });
@@ -65,7 +71,10 @@ it("refuses another account's code", async () => {
 
 it('refuses a code from before a password change', async () => {
   const { client, email, code } = await signUpAndRequestCode();
-  await client.post('/auth/change-password').send({ currentPassword: PASSWORD, newPassword: PASSWORD }).expect(204);
+  await client
+    .post('/auth/change-password')
+    .send({ currentPassword: PASSWORD, newPassword: PASSWORD })
+    .expect(204);
 
   await resetPassword(email, code).expect(401);
 });

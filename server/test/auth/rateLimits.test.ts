@@ -21,7 +21,8 @@ const ADDRESS = '203.0.113.1';
 const OTHER_ADDRESS = '203.0.113.2';
 const WRONG_PASSWORD = 'not the password';
 
-const post = (path, body, { address = ADDRESS, client = anonymous } = {}) => client.post(path).set('X-Forwarded-For', address).send(body);
+const post = (path, body, { address = ADDRESS, client = anonymous } = {}) =>
+  client.post(path).set('X-Forwarded-For', address).send(body);
 const logIn = ({ email }, password, options = {}) => post('/auth/login', { email, password }, options);
 
 /** Sends `count` requests at once, and returns their sorted statuses. */
@@ -47,7 +48,9 @@ it('checks no more simultaneous passwords than the limit', async () => {
 it('refuses even the right password past the limit, with Retry-After', async () => {
   const user = await signUpAndExhaustAttempts();
 
-  await logIn(user, PASSWORD).expect(429, /rate_limited/).expect('Retry-After', /^\d+$/);
+  await logIn(user, PASSWORD)
+    .expect(429, /rate_limited/)
+    .expect('Retry-After', /^\d+$/);
 });
 
 it('lets the owner sign in from another address', async () => {
@@ -88,7 +91,9 @@ it('clears the count after a successful sign-in', async () => {
 
 it('shares the count with another server instance', async () => {
   const user = await signUpAndExhaustAttempts();
-  const client = request(createApp({ ...dependencies, ...createAuthDependencies(dependencies, environment) }));
+  const client = request(
+    createApp({ ...dependencies, ...createAuthDependencies(dependencies, environment) }),
+  );
 
   await logIn(user, PASSWORD, { client }).expect(429);
 });
@@ -101,9 +106,13 @@ it('ignores addresses that the client put before the one from the proxy', async 
 
 it('ignores X-Forwarded-For without a trusted proxy', async () => {
   const { user } = await signUp();
-  const client = request(createApp({ ...dependencies, config: { ...dependencies.config, TRUSTED_PROXY_COUNT: 0 } }));
+  const client = request(
+    createApp({ ...dependencies, config: { ...dependencies.config, TRUSTED_PROXY_COUNT: 0 } }),
+  );
 
-  const statuses = await sendRepeatedly(4, (index) => logIn(user, WRONG_PASSWORD, { client, address: `203.0.113.${index}` }));
+  const statuses = await sendRepeatedly(4, (index) =>
+    logIn(user, WRONG_PASSWORD, { client, address: `203.0.113.${index}` }),
+  );
 
   expect(statuses).toEqual([401, 401, 401, 429]);
 });
@@ -115,11 +124,15 @@ it('limits sign-ins from one address across emails', async () => {
 });
 
 it('limits sign-ups from one address', async () => {
-  expect(await sendRepeatedly(3, () => post('/auth/signup', { email: createEmail(), password: PASSWORD }))).toEqual([200, 200, 429]);
+  expect(
+    await sendRepeatedly(3, () => post('/auth/signup', { email: createEmail(), password: PASSWORD })),
+  ).toEqual([200, 200, 429]);
 });
 
 it('limits requests for reset codes from one address', async () => {
-  expect(await sendRepeatedly(3, () => post('/auth/reset-code', { email: createEmail() }))).toEqual([204, 204, 429]);
+  expect(await sendRepeatedly(3, () => post('/auth/reset-code', { email: createEmail() }))).toEqual([
+    204, 204, 429,
+  ]);
 });
 
 it('limits wrong reset codes', async () => {
@@ -132,7 +145,9 @@ it('limits wrong current passwords in a password change', async () => {
   const { client } = await signUp();
   const body = { currentPassword: WRONG_PASSWORD, newPassword: PASSWORD };
 
-  expect(await sendRepeatedly(4, () => post('/auth/change-password', body, { client }))).toEqual([403, 403, 403, 429]);
+  expect(await sendRepeatedly(4, () => post('/auth/change-password', body, { client }))).toEqual([
+    403, 403, 403, 429,
+  ]);
 });
 
 it('does not store the address', async () => {

@@ -10,7 +10,10 @@ const { database } = dependencies;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const setDaysLeft = (user, days) =>
-  database.update(sessions).set({ expiresAt: new Date(Date.now() + days * DAY_MS) }).where(eq(sessions.ownerId, user.id));
+  database
+    .update(sessions)
+    .set({ expiresAt: new Date(Date.now() + days * DAY_MS) })
+    .where(eq(sessions.ownerId, user.id));
 
 async function listDaysLeft(user) {
   const rows = await database.select().from(sessions).where(eq(sessions.ownerId, user.id));
@@ -72,7 +75,9 @@ it('cleans up expired sessions and keeps valid ones', async () => {
 
 it('cleans up expired reset codes and rate limit counters', async () => {
   const { user } = await signUp();
-  await database.insert(passwordResetCodes).values({ ownerId: user.id, codeHash: 'hash', expiresAt: new Date(0) });
+  await database
+    .insert(passwordResetCodes)
+    .values({ ownerId: user.id, codeHash: 'hash', expiresAt: new Date(0) });
   await database.update(rateLimits).set({ expire: 0 });
 
   await deleteExpiredAuthRows(dependencies);

@@ -38,7 +38,7 @@ export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
     <>
       <SubmitButton label="Sign in" form={form} />
       {canContinueOffline && <Button label="Continue offline" onPress={() => session.continueOffline()} />}
-      {!isKeyboardVisible && !canContinueOffline && (
+      {!isKeyboardVisible && !(canContinueOffline && isOffline) && (
         <>
           {canUseApple && <AppleButton onSignedIn={(response) => session.signIn(response, 'apple')} />}
           <Button label="Create account" onPress={() => navigation.navigate('CreateAccount')} />
