@@ -8,6 +8,10 @@ import { buildSeedChanges } from './seedAccount';
 import { SimulatedDevice, StorageFaultError } from './SimulatedDevice';
 import { SimulatedServer } from './SimulatedServer';
 
+const MAX_SETTLE_CYCLE_COUNT = 30;
+
+const hasQueuedWrites = (device: SimulatedDevice) => device.account.store.state.getState().queuedCount > 0;
+
 /** Jest's sandbox gives parsed JSON and object literals different prototypes, which `deepEqual` compares. */
 const assertSameAccount = (actual, expected) =>
   assert.deepEqual(structuredClone(actual), structuredClone(expected));
@@ -109,7 +113,7 @@ export class Simulation {
     if (records) this.watchers[deviceIndex].assertNoShootMovedBackward(records, this.deletedShootIds);
   }
 
-  /** Ends every fault, and lets each device push its queue and then pull what the others pushed. */
+  /** Ends every fault, and runs cycles until each device has pushed its queue and pulled the others'. */
   private async settle() {
     this.server.time += 1_000;
     for (const device of this.devices) {
@@ -117,13 +121,16 @@ export class Simulation {
       device.network.isOnline = true;
       await this.deliverLateMessages(device);
     }
-    for (const device of this.devices) {
-      await device.sync();
-      if (device.account?.token) continue;
+    const staleDevices = new Set(this.devices);
+    for (let cycleCount = 0; staleDevices.size > 0; cycleCount += 1) {
+      assert(cycleCount < MAX_SETTLE_CYCLE_COUNT, 'The devices do not settle');
+      const [device] = staleDevices;
       await this.signIn(device);
+      if (hasQueuedWrites(device)) for (const other of this.devices) staleDevices.add(other);
       await device.sync();
+      // A pull can queue a write, and a cycle can find that the session has ended.
+      if (device.account && !hasQueuedWrites(device)) staleDevices.delete(device);
     }
-    for (const device of this.devices.slice(0, -1)) await device.sync();
   }
 
   private async assertConvergence() {

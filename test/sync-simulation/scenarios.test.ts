@@ -1,6 +1,6 @@
 import { getGearStatus } from '../../src/features/gear/gearStatus';
-import { packItem } from '../../src/features/packing/packingChanges';
-import { updateShoot } from '../../src/features/shoots/shootChanges';
+import { packItem, unpackItem } from '../../src/features/packing/packingChanges';
+import { deleteShoot, updateShoot } from '../../src/features/shoots/shootChanges';
 import { getShootDraft } from '../../src/features/shoots/shootDraft';
 import { listShootItems } from '../../src/features/shoots/shootState';
 import { flagAtWrap, markReturned } from '../../src/features/wrap/wrapChanges';
@@ -113,15 +113,38 @@ describe.each(['earlier', 'later'])('when the %s result arrives first', (firstAr
   );
 });
 
-it('a stale removal cannot take packed gear off the wrap', async () => {
-  commit(phone, pack);
-  await phone.sync();
+it.each(['packing', 'removal'])(
+  'a stale removal cannot take packed gear off the wrap when the %s arrives first',
+  async (firstArrival) => {
+    commit(phone, pack);
+    commit(tablet, removeItem);
 
+    await syncInOrder(...(firstArrival === 'packing' ? [phone, tablet] : [tablet, phone, phone, tablet]));
+
+    for (const device of [phone, tablet])
+      expect(listWrappedItems(listShootItems(getRecords(device), shoot.id))).toMatchObject([{ id: item.id }]);
+  },
+);
+
+it('an item that was unpacked and then removed stays removed', async () => {
+  commit(phone, pack);
+  await syncInOrder(phone, tablet);
+
+  commit(tablet, (records) => unpackItem(records, item.id));
   commit(tablet, removeItem);
   await syncInOrder(tablet, phone);
 
-  for (const device of [phone, tablet])
-    expect(listWrappedItems(listShootItems(getRecords(device), shoot.id))).toMatchObject([{ id: item.id }]);
+  expect(getItem(phone)).toBeUndefined();
+});
+
+it('a deleted shoot stays deleted when another device packs for it', async () => {
+  commit(tablet, () => deleteShoot(shoot.id));
+  commit(phone, pack);
+
+  await syncInOrder(tablet, phone);
+
+  expect(getRecords(phone).list('shoot')).toEqual([]);
+  expect(phone.account.store.listQueuedWrites()).toEqual([]);
 });
 
 it("a week's offline queue drains in batches", async () => {

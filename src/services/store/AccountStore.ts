@@ -5,6 +5,7 @@ import type { ApiSchemas } from '../api/Api';
 import { LIMITS } from '../api/generated/constants';
 import { readJson, writeJson } from '../storage/KeyValueStorage';
 import type { AccountStorage } from './accountStorage';
+import { listRestorations } from './listRestorations';
 import { type RecordEntry, RecordStorage } from './RecordStorage';
 import { RecordTables } from './RecordTables';
 import { WriteClock } from './WriteClock';
@@ -119,6 +120,7 @@ export class AccountStore {
     // The clock comes first, so that a write is later than any record that a crash leaves behind.
     this.clock.synchronize(pull.serverTime, pull.receivedAt);
     const entries = pull.since === null ? this.addDeletions(pull.entries) : pull.entries;
+    for (const change of listRestorations(this.records, this.queue.list(), entries)) this.commit([change]);
     let storedCount = 0;
     let reportedCount = 0;
     for (const entryCount of this.recordStorage.store(entries)) {
