@@ -12,7 +12,11 @@ export const createSimulationRouter = ({ database }: CoreDependencies): Router =
   Router()
     .use((request, _response, next) => {
       const { simulatedTime } = request.query;
-      if (simulatedTime) Date.now = () => Number(simulatedTime);
+      if (simulatedTime) {
+        Date.now = () => Number(simulatedTime);
+        // Compressing and expanding the replies would take much of a schedule's time.
+        request.headers['accept-encoding'] = 'identity';
+      }
       next();
     })
     .post('/dev/users/:userId/sessions', async (request, response) => {

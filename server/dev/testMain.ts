@@ -14,6 +14,7 @@ const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.ur
 
 runCommand(async () => {
   const { dependencies, dispose } = await createTemporaryDependencies({ LOG_LEVEL: 'error' });
+  const app = createDevApp(dependencies);
   const server = express()
     .post('/dev/demo-accounts', async (_request, response) => {
       const credentials = { ...DEMO_CREDENTIALS, email: `demo-${randomUUID().slice(0, 8)}@example.com` };
@@ -21,8 +22,10 @@ runCommand(async () => {
       response.json(credentials);
     })
     .use(createSimulationRouter(dependencies))
+    // The most frequent request skips the lookup of a preview file.
+    .get('/sync', app)
     .use(express.static(PREVIEW_DIRECTORY))
-    .use(createDevApp(dependencies))
+    .use(app)
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
   console.log(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
