@@ -1,15 +1,30 @@
 import { expect, type Page } from '@playwright/test';
-import { findControl, findText, openApp, openShoot, press, signIn, typeInto } from './support/app';
+import {
+  findControl,
+  findText,
+  openApp,
+  openShoot,
+  press,
+  setStandIn,
+  signIn,
+  typeInto,
+} from './support/app';
 import { toggleItems } from './support/shootSteps';
 import { createCredentials } from './support/TestAccount';
 import { test } from './support/twoDevices';
 
 const TITLE = 'Maple Court';
+const SERIAL = 'AB-1234';
 
-async function addGear(page: Page, name: string, category: string) {
+/** Gear with a `serial` is saved as high-value. */
+async function addGear(page: Page, name: string, category: string, serial?: string) {
   await press(page, 'Add gear');
   await typeInto(page, 'Name', name);
   await press(page, category, 'radio');
+  if (serial) {
+    await press(page, /^High-value/, 'switch');
+    await typeInto(page, 'Serial (optional)', serial);
+  }
   await press(page, 'Save gear');
   await expect(findControl(page, new RegExp(`^${name}`))).toBeVisible();
 }
@@ -31,7 +46,7 @@ test('a new user goes from Create account to a clean run, which a second device 
 
   await test.step('add gear', async () => {
     await press(page, 'Gear', 'tab');
-    await addGear(page, 'Wide lens', 'Lens');
+    await addGear(page, 'Wide lens', 'Lens', SERIAL);
     await addGear(page, 'Tripod', 'Support');
   });
 
@@ -55,9 +70,12 @@ test('a new user goes from Create account to a clean run, which a second device 
     await press(page, 'Save shoot');
   });
 
-  await test.step('pack, and pack the forgotten item at the gate', async () => {
+  await test.step('verify one item, and pack the forgotten item at the gate', async () => {
     await press(page, 'Start packing');
+    await setStandIn(page, 'labelText', SERIAL);
     await toggleItems(page, 'Wide lens');
+    await press(page, 'Take photo');
+    await expect(findControl(page, 'Wide lens, Serial matched', 'checkbox')).toBeChecked();
     await press(page, 'Ready to leave?');
     await expect(findText(page, 'Hold on')).toBeVisible();
     await toggleItems(page, 'Tripod');

@@ -9,7 +9,7 @@ export type Line = { name: string; category?: GearCategory; serial?: string } & 
 export const VERIFIED = {
   highValue: true,
   verifyResult: 'match',
-  verifiedPhotoPath: 'photos/label.jpg',
+  verifiedPhotoPath: 'photos/0b8f6f1e-5c0a-4c57-9d0e-3a1f2b7c9e41',
 } as const;
 
 export const RETURNED = { packed: true, wrapResult: 'returned' } as const;

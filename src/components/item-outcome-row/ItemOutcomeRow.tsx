@@ -1,6 +1,5 @@
 import { findSerialSuffix } from '../../features/packing/checklist';
 import {
-  describeFlagCount,
   describePartialCount,
   describeSerialSuffix,
   describeVerification,
@@ -11,8 +10,7 @@ import { getWrapFlag } from '../../features/wrap/wrapProgress';
 import { useRecords } from '../../hooks/useRecords';
 import { Badge } from '../badge/Badge';
 import { CategoryIcon } from '../category-icon/CategoryIcon';
-import { FLAG_TONES } from '../flag-badge/FlagBadge';
-import { FlagKindBadge } from '../flag-kind-badge/FlagKindBadge';
+import { FLAG_TONES, FlagBadge } from '../flag-badge/FlagBadge';
 import { ListRow } from '../list-row/ListRow';
 
 function describeOutcome(item: ShootItem): string {
@@ -28,7 +26,6 @@ export const ItemOutcomeRow = ({ item }: { item: ShootItem }) => {
     <ListRow
       title={appendQuantity(item.nameSnapshot, item.quantity)}
       detail={joinDetails(
-        describeFlagCount(flag),
         item.wrapNote,
         describePartialCount(item),
         describeVerification(item),
@@ -36,7 +33,7 @@ export const ItemOutcomeRow = ({ item }: { item: ShootItem }) => {
       )}
       detailTone={flag ? FLAG_TONES[flag.kind] : 'muted'}
       leading={<CategoryIcon category={item.categorySnapshot} />}
-      trailing={flag ? <FlagKindBadge kind={flag.kind} /> : <Badge label={describeOutcome(item)} />}
+      trailing={flag ? <FlagBadge flag={flag} /> : <Badge label={describeOutcome(item)} />}
     />
   );
 };

@@ -6,7 +6,7 @@ import type { ShootItem } from '../../features/records/types';
 import { appendQuantity } from '../../features/text/text';
 import { AppText } from '../app-text/AppText';
 import { useOpenItemSheet } from '../checklist/ItemSheetHost';
-import { FlagKindBadge } from '../flag-kind-badge/FlagKindBadge';
+import { FlagBadge } from '../flag-badge/FlagBadge';
 import { Icon } from '../icon/Icon';
 import { ListRow } from '../list-row/ListRow';
 import { PackMark } from './PackMark';
@@ -42,7 +42,7 @@ export const PackRow = ({ item }: { item: ShootItem }) => {
       {...rowProps}
       title={hasCountButton ? item.nameSnapshot : appendQuantity(item.nameSnapshot, item.quantity)}
       leading={<PackMark item={item} />}
-      trailing={flag ? <FlagKindBadge kind={flag.kind} /> : verificationIcon}
+      trailing={flag ? <FlagBadge flag={flag} /> : verificationIcon}
       action={hasCountButton && <CountButton item={item} />}
     />
   );

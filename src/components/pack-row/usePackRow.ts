@@ -1,6 +1,6 @@
+import { formatFlagLabel } from '../../features/gear/gearStatus';
 import { findSerialSuffix } from '../../features/packing/checklist';
 import {
-  describeFlagCount,
   describePartialCount,
   describeSerialSuffix,
   describeUnpackLoss,
@@ -61,14 +61,13 @@ export function usePackRow(item: ShootItem) {
     titleTone: item.packed ? 'muted' : 'foreground',
     detail: joinDetails(
       describePartialCount(item),
-      describeFlagCount(flag),
       flagText,
       needsVerification(item) ? 'High-value · photo needed' : describeVerification(item),
       !item.required && 'Optional',
       describeSerialSuffix(serialSuffix),
     ),
     detailTone: flag ? FLAG_TONES[flag.kind] : countTone,
-    statusLabel: flag?.kind,
+    statusLabel: flag && formatFlagLabel(flag),
     onPress: item.packed ? unpack : pack,
   } as const;
   return { rowProps, flag };

@@ -1,5 +1,4 @@
-import { formatFlagLabel } from '../gear/gearStatus';
-import type { FlagEvent, ShootItem } from '../records/types';
+import type { ShootItem } from '../records/types';
 import { isFlaggedAtWrap } from '../wrap/wrapProgress';
 import { isPartlyPacked, isVerified } from './packingChanges';
 
@@ -19,11 +18,6 @@ export const describeSerialSuffix = (suffix: string | undefined): string | undef
 
 export const describePartialCount = (item: ShootItem): string | undefined =>
   isPartlyPacked(item) ? `${item.packedCount} of ${item.quantity} packed` : undefined;
-
-/** "1 of 4 missing". A flag on a single unit needs no count. */
-export const describeFlagCount = (
-  flag: Pick<FlagEvent, 'kind' | 'count' | 'totalCount'> | undefined,
-): string | undefined => (flag && flag.totalCount > 1 ? formatFlagLabel(flag) : undefined);
 
 /** What `unpackItem` would discard that one more tap cannot restore, if anything. */
 export function describeUnpackLoss(item: ShootItem): string | undefined {

@@ -1,6 +1,7 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import { Pressable } from 'react-native';
 import { CategoryIcon } from '../../components/category-icon/CategoryIcon';
-import { FlagKindBadge } from '../../components/flag-kind-badge/FlagKindBadge';
+import { FlagBadge } from '../../components/flag-badge/FlagBadge';
 import { Icon } from '../../components/icon/Icon';
 import { ListRow } from '../../components/list-row/ListRow';
 import { PackMark } from '../../components/pack-row/PackMark';
@@ -16,15 +17,21 @@ export const GateRow = ({ item }: { item: ShootItem }) => {
       {...rowProps}
       title={appendQuantity(item.nameSnapshot, item.quantity)}
       leading={<CategoryIcon category={item.categorySnapshot} />}
-      trailing={
-        <>
-          {flag && <FlagKindBadge kind={flag.kind} />}
+      trailing={flag && <FlagBadge flag={flag} />}
+      action={
+        // In `trailing` the box would wrap below the text with the badge. Screen readers get the row alone.
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          className="w-12 items-end justify-center self-stretch active:opacity-50"
+          onPress={() => rowProps.onPress()}
+        >
           {needsVerification(item) && !item.packed ? (
             <Icon source={ScanLine} size={28} />
           ) : (
             <PackMark item={item} />
           )}
-        </>
+        </Pressable>
       }
     />
   );

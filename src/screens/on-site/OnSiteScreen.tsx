@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
 import { Button } from '../../components/button/Button';
 import { IconButton } from '../../components/icon-button/IconButton';
+import { NameTitle } from '../../components/name-title/NameTitle';
 import { Notice } from '../../components/notice/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
@@ -21,9 +22,6 @@ import { openShootScreen } from '../../navigation/openShootScreen';
 import { useTheme } from '../../theme/theme';
 import { AddressSection } from './AddressSection';
 import { LockboxPanel } from './LockboxPanel';
-
-/** A longer title in large type would push the address and the code out of view. */
-const MAX_LARGE_TITLE_LENGTH = 40;
 
 const RECORDING_TITLE = (
   <View className="flex-row items-center gap-2">
@@ -88,12 +86,7 @@ const OnSite = ({ shoot }: ShootScreenProps) => {
           />
         )}
         <View className="gap-1">
-          <AppText
-            variant={shoot.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-            numberOfLines={3}
-          >
-            {shoot.title}
-          </AppText>
+          <NameTitle name={shoot.title} numberOfLines={3} />
           <AppText variant="heading" tone="muted">
             {formatTimes(shoot.start, shoot.end, now)}
           </AppText>

@@ -1,12 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { CheckMark } from '../../components/check-mark/CheckMark';
 import { useOpenItemSheet } from '../../components/checklist/ItemSheetHost';
-import { FLAG_TONES } from '../../components/flag-badge/FlagBadge';
-import { FlagKindBadge } from '../../components/flag-kind-badge/FlagKindBadge';
+import { FLAG_TONES, FlagBadge } from '../../components/flag-badge/FlagBadge';
 import { IconButton } from '../../components/icon-button/IconButton';
 import { ListRow } from '../../components/list-row/ListRow';
+import { formatFlagLabel } from '../../features/gear/gearStatus';
 import { findSerialSuffix } from '../../features/packing/checklist';
-import { describeFlagCount, describeSerialSuffix } from '../../features/packing/describeItem';
+import { describeSerialSuffix } from '../../features/packing/describeItem';
 import type { ShootItem } from '../../features/records/types';
 import { appendQuantity, joinDetails } from '../../features/text/text';
 import { markReturned, resetWrapResult } from '../../features/wrap/wrapChanges';
@@ -35,11 +35,11 @@ export const WrapRow = ({ item }: { item: ShootItem }) => {
     return (
       <ListRow
         title={title}
-        detail={joinDetails(describeFlagCount(flag), item.wrapNote, serialText)}
+        detail={joinDetails(item.wrapNote, serialText)}
         detailTone={FLAG_TONES[flag.kind]}
-        statusLabel={flag.kind}
+        statusLabel={formatFlagLabel(flag)}
         leading={<CheckMark isChecked icon={Flag} tone={FLAG_TONES[flag.kind]} />}
-        trailing={<FlagKindBadge kind={flag.kind} />}
+        trailing={<FlagBadge flag={flag} />}
         onPress={openFlagSheet}
       />
     );
