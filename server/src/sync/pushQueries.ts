@@ -6,12 +6,35 @@ import { appliedWrites } from './tables.js';
 
 const isOwner = eq(users.id, sql.placeholder('ownerId'));
 
-export const lockSyncState = definePreparedQuery('lock_sync_state', (database) =>
-  database
-    .select({ lastSyncedAt: users.lastSyncedAt, cleanRunCount: users.cleanRunCount })
-    .from(users)
-    .where(isOwner)
-    .for('no key update'),
+/**
+ * Locks the user's row, then records the write `ids` as applied. `claimedIds` are those that were not
+ * recorded before: a conflict also sees the push that committed while this one waited for the lock.
+ */
+export const lockUserAndClaimWrites = definePreparedQuery('lock_user_and_claim_writes', (database) => {
+  const { id, lastSyncedAt, cleanRunCount } = users;
+  const user = database
+    .$with('locked_user')
+    .as(database.select({ id, lastSyncedAt, cleanRunCount }).from(users).where(isOwner).for('no key update'));
+  const claims = database.$with('claims').as(
+    database
+      .insert(appliedWrites)
+      .select(sql`select ${user.id}, unnest(${sql.placeholder('ids')}::uuid[]) from ${user}`)
+      .onConflictDoNothing()
+      .returning({ id: appliedWrites.id }),
+  );
+  return database
+    .with(user, claims)
+    .select({
+      lastSyncedAt: user.lastSyncedAt,
+      cleanRunCount: user.cleanRunCount,
+      claimedIds: sql<string[]>`to_json(array(select id from ${claims}))`,
+    })
+    .from(user);
+});
+
+/** Undoes the claim of rejected writes, so that a retry is not reported as applied. */
+export const releaseWriteIds = definePreparedQuery('release_write_ids', (database) =>
+  database.delete(appliedWrites).where(hasOwnerAndAnyId(appliedWrites, appliedWrites.id)),
 );
 
 export const updateSyncState = definePreparedQuery('update_sync_state', (database) =>
@@ -22,18 +45,4 @@ export const updateSyncState = definePreparedQuery('update_sync_state', (databas
       cleanRunCount: sql`${sql.placeholder('cleanRunCount')}`,
     })
     .where(isOwner),
-);
-
-/** Records `ids` as applied, and returns those that were not recorded before. */
-export const claimWriteIds = definePreparedQuery('claim_write_ids', (database) =>
-  database
-    .insert(appliedWrites)
-    .select(sql`select ${sql.placeholder('ownerId')}::uuid, unnest(${sql.placeholder('ids')}::uuid[])`)
-    .onConflictDoNothing()
-    .returning({ id: appliedWrites.id }),
-);
-
-/** Undoes the claim of rejected writes, so that a retry is not reported as applied. */
-export const releaseWriteIds = definePreparedQuery('release_write_ids', (database) =>
-  database.delete(appliedWrites).where(hasOwnerAndAnyId(appliedWrites, appliedWrites.id)),
 );

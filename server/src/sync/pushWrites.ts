@@ -7,7 +7,7 @@ import { LIMITS } from '../limits.js';
 import { applyChange } from './applyChange.js';
 import { updateCleanRuns } from './cleanRuns.js';
 import { loadRecords } from './loadRecords.js';
-import { claimWriteIds, lockSyncState, releaseWriteIds, updateSyncState } from './pushQueries.js';
+import { lockUserAndClaimWrites, releaseWriteIds, updateSyncState } from './pushQueries.js';
 import { type StoredRecord, WriteRejection } from './records.js';
 import type { RecordRevision, RecordSet } from './RecordSet.js';
 import { saveRecords } from './saveRecords.js';
@@ -68,11 +68,10 @@ export function pushWrites(
 
   return runTransaction(database, 'write', async (transaction) => {
     const scope = { transaction, cipher, ownerId };
-    const [user] = await lockSyncState(transaction, { ownerId });
+    const [user] = await lockUserAndClaimWrites(transaction, { ownerId, ids: entries.map(({ id }) => id) });
     if (!user) throw createAccountDeletedError();
 
-    const claimedRows = await claimWriteIds(transaction, { ownerId, ids: entries.map(({ id }) => id) });
-    const unappliedIds = new Set(claimedRows.map(({ id }) => id));
+    const unappliedIds = new Set(user.claimedIds);
     const records = await loadRecords(
       scope,
       entries.flatMap(({ id, write }) =>
