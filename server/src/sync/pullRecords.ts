@@ -1,7 +1,6 @@
 import { and, gt, type SQL, sql } from 'drizzle-orm';
 import { getUser } from '../auth/users.js';
 import { definePreparedQuery } from '../database/definePreparedQuery.js';
-import { runTransaction } from '../database/runTransaction.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { ENTITY_NAMES, type EntityName } from './enums.js';
 import {
@@ -13,6 +12,7 @@ import {
   type SyncedTable,
 } from './recordRows.js';
 import type { Fields } from './records.js';
+import { runSyncTransaction } from './runSyncTransaction.js';
 import type { PullResponse, SyncRecord } from './syncSchemas.js';
 import { tombstones } from './tables.js';
 
@@ -69,12 +69,12 @@ function toSyncRecord(scope: RecordScope, { entity, id, updatedAt: time, fields 
 
 /** Reads one page of the records changed after `since`, or of all live records, in one snapshot. */
 export function pullRecords(
-  { database, cipher }: CoreDependencies,
+  dependencies: CoreDependencies,
   ownerId: string,
   since: number | undefined,
 ): Promise<PullResponse> {
-  return runTransaction(database, 'snapshot', async (transaction) => {
-    const scope = { transaction, cipher, ownerId };
+  return runSyncTransaction(dependencies, ownerId, 'snapshot', async (scope) => {
+    const { transaction } = scope;
     const { user, lastSyncedAt } = await getUser(transaction, ownerId);
     const isUpToDate = since !== undefined && since >= lastSyncedAt;
     const rows = isUpToDate

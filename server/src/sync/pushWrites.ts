@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { createAccountDeletedError } from '../auth/sessions.js';
-import { runTransaction } from '../database/runTransaction.js';
 import type { CoreDependencies } from '../dependencies.js';
 import { formatValidationError } from '../http/ApiError.js';
 import { LIMITS } from '../limits.js';
@@ -10,6 +9,7 @@ import { loadRecords } from './loadRecords.js';
 import { lockUserAndClaimWrites, releaseWriteIds, updateSyncState } from './pushQueries.js';
 import { type StoredRecord, WriteRejection } from './records.js';
 import type { RecordRevision, RecordSet } from './RecordSet.js';
+import { runSyncTransaction } from './runSyncTransaction.js';
 import { saveRecords } from './saveRecords.js';
 import { type SyncWrite, type UnvalidatedWrite, type WriteResult, writeSchema } from './syncSchemas.js';
 
@@ -60,14 +60,14 @@ const listReleasedPhotoPaths = (revisions: RecordRevision[]) =>
  * pushes, so `synced_at` increases in commit order and no commit lands behind a pull's cursor.
  */
 export function pushWrites(
-  { database, cipher }: CoreDependencies,
+  dependencies: CoreDependencies,
   ownerId: string,
   unvalidatedWrites: UnvalidatedWrite[],
 ): Promise<PushOutcome> {
   const entries = unvalidatedWrites.map((write) => ({ id: write.id, write: validateWrite(write) }));
 
-  return runTransaction(database, 'write', async (transaction) => {
-    const scope = { transaction, cipher, ownerId };
+  return runSyncTransaction(dependencies, ownerId, 'write', async (scope) => {
+    const { transaction } = scope;
     const [user] = await lockUserAndClaimWrites(transaction, { ownerId, ids: entries.map(({ id }) => id) });
     if (!user) throw createAccountDeletedError();
 
