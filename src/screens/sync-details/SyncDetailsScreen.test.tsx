@@ -65,8 +65,9 @@ it('says that the work is kept when the server fails', async () => {
 });
 
 it('leads to Sign in after the session has ended', async () => {
-  const { network } = await launchWithQueuedWrite((api) => (api.isSessionExpired = true));
-  act(() => network.emit(false));
+  const { api, network } = await launchWithQueuedWrite((api) => (api.isSessionExpired = true));
+  api.isOffline = true;
+  await act(async () => network.emit(false));
   await press(/Continue offline/);
   await press('Sync status: Sign in to sync');
 
