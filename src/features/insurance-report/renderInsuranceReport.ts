@@ -23,17 +23,22 @@ export type ReportOptions = {
 /** The number ties an item to its photo and flags where several items share a name. */
 type NumberedGear = GearItem & { number: number };
 
+/** An unknown value is not zero. */
+const formatValues = (gearItems: GearItem[], money: MoneyFormatter) =>
+  gearItems.some((gear) => gear.value !== null) ? money.format(sumValues(gearItems)) : '–';
+
 function renderItemRow(records: RecordReader, gear: NumberedGear, { money, formatDate }: ReportOptions) {
   const flag = findActiveFlag(records, gear.id);
+  const detailsNotInName = [gear.brand, gear.model].filter((text) => text && !gear.name.includes(text));
   return html`<tr>
     <td class="muted">${gear.number}</td>
     <td>
       ${gear.name} ${flag && html`<span class="flag">${formatFlagLabel(flag)}</span>`}
-      <p class="muted">${joinDetails(gear.brand, gear.model)}</p>
+      <p class="muted">${joinDetails(...detailsNotInName)}</p>
     </td>
     <td class="serial">${gear.serial}</td>
     <td>${gear.purchaseDate && formatDate(parseISO(gear.purchaseDate))}</td>
-    <td class="amount">${gear.value === null ? '–' : money.format(gear.value)}</td>
+    <td class="amount">${formatValues([gear], money)}</td>
   </tr>`;
 }
 
@@ -43,7 +48,7 @@ function renderItemTable(records: RecordReader, gearItems: NumberedGear[], optio
     ({ category, items }) =>
       html`<tr class="group">
           <th colspan="3">${CATEGORY_LABELS[category]}</th>
-          <th colspan="2" class="amount">${money.format(sumValues(items))}</th>
+          <th colspan="2" class="amount">${formatValues(items, money)}</th>
         </tr>
         ${items.map((gear) => renderItemRow(records, gear, options))}`,
   );
