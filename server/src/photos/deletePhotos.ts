@@ -1,4 +1,5 @@
 import { or, type SQL } from 'drizzle-orm';
+import { runTransaction } from '../database/runTransaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { getFileKey, hasKey } from './photoRows.js';
 import { photos } from './tables.js';
@@ -7,7 +8,7 @@ const BATCH_SIZE = 50;
 
 /** The row locks make an upload of the same id wait, and a failure of the store keeps the rows for a retry. */
 const deleteBatch = ({ database, photoStore }: Dependencies, condition: SQL | undefined): Promise<number> =>
-  database.transaction(async (transaction) => {
+  runTransaction(database, async (transaction) => {
     const keys = await transaction
       .select({ ownerId: photos.ownerId, id: photos.id })
       .from(photos)

@@ -1,6 +1,7 @@
 import { and, eq, ne, sql, sum } from 'drizzle-orm';
 import { createAccountDeletedError } from '../auth/sessions.js';
 import { users } from '../auth/tables.js';
+import { runTransaction } from '../database/runTransaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/ApiError.js';
 import { deletePhotos } from './deletePhotos.js';
@@ -12,7 +13,7 @@ const QUOTA_RETRY_AFTER_SECONDS = 3600;
 
 /** Writes the photo's row, or returns false if `byteCount` does not fit the quota. */
 const reserveQuota = ({ database, photoQuotaBytes }: Dependencies, key: PhotoKey, byteCount: number) =>
-  database.transaction(async (transaction) => {
+  runTransaction(database, async (transaction) => {
     // The lock serializes the account's reservations, and makes an account deletion wait for the row.
     const [user] = await transaction
       .select({ id: users.id })
