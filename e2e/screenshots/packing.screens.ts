@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { updateRecord } from '../../src/features/records/changes';
 import { GEAR_CATEGORIES } from '../../src/services/api/generated/constants';
 import { buildFlag, buildShoot, getTimeFromNow } from '../../test/builders';
@@ -35,6 +35,8 @@ const LINES: Line[] = [
   { name: 'SD card 128 GB', category: 'media', quantity: 3, packed: true },
 ];
 
+const closeSheet = (page: Page) => page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
 test('a shoot from the pack list to the flag summary', async ({ page }) => {
   const { gear, changes } = buildShootWithItems({ ...SITE, state: 'packing' }, ...LINES);
   await signIn(
@@ -61,7 +63,7 @@ test('a shoot from the pack list to the flag summary', async ({ page }) => {
   await captureScreen(page, 'on-site-revealed');
   await press(page, 'Edit notes');
   await captureScreen(page, 'on-site-notes-sheet');
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await closeSheet(page);
   await press(page, 'Start wrap');
   await captureScreen(page, 'wrap-start');
   await press(page, 'Mark the rest returned');
@@ -106,6 +108,9 @@ test('a shoot without items', async ({ page }) => {
   await captureScreen(page, 'gate-empty');
   await press(page, 'Go on site');
   await captureScreen(page, 'on-site-empty');
+  await press(page, 'Add lockbox code');
+  await captureScreen(page, 'on-site-lockbox-sheet');
+  await closeSheet(page);
   await press(page, 'Start wrap');
   await captureScreen(page, 'wrap-empty');
   await press(page, 'Finish');
@@ -171,4 +176,15 @@ test('a shoot that another device finishes', async ({ page }) => {
   await account.push([updateRecord('shoot', shoot.id, { state: 'done' })]);
   await expect(findText(page, 'Already wrapped')).toBeVisible();
   await captureScreen(page, 'wrap-finished-elsewhere');
+});
+
+test('the on-site view of a shoot that another device finishes', async ({ page }) => {
+  const { account, shoot } = await signInWithShoot(page, { ...SITE, state: 'on_site' });
+  await openShoot(page, TITLE, 'Open on-site view');
+  await account.push([updateRecord('shoot', shoot.id, { state: 'done' })]);
+  // This screen polls only once a minute, and a reconnection starts a sync at once.
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await expect(findText(page, 'See the result')).toBeVisible();
+  await captureScreen(page, 'on-site-finished-elsewhere');
 });
