@@ -3,13 +3,14 @@ import { revokeAppleGrant } from '../auth/appleAuth.js';
 import { deletedAccountTokens, sessions, users } from '../auth/tables.js';
 import { lockUser } from '../auth/users.js';
 import { unlinkCalendar } from '../calendar/unlinkCalendar.js';
-import type { Queryable } from '../database/database.js';
+import type { Database } from '../database/database.js';
+import { runTransaction } from '../database/runTransaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { deleteAccountPhotoFiles } from '../photos/deleteAccountPhotoFiles.js';
 
 /** Returns the deleted row, or `undefined` if a concurrent request deleted it. Every other row cascades. */
-const deleteUserRows = (database: Queryable, ownerId: string) =>
-  database.transaction(async (transaction) => {
+const deleteUserRows = (database: Database, ownerId: string) =>
+  runTransaction(database, async (transaction) => {
     const user = await lockUser(transaction, ownerId);
     await transaction
       .insert(deletedAccountTokens)

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { hashToken } from '../crypto/tokens.js';
+import { runTransaction } from '../database/runTransaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/ApiError.js';
 import type { AppleClient } from './appleClient.js';
@@ -54,7 +55,7 @@ export async function signInWithApple(
 
   const { subject, verifiedEmail, refreshToken } = identity;
   const encryptedAppleRefreshToken = cipher.encrypt(refreshToken, getCipherContext(subject));
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const [user] = await transaction
       .insert(users)
       .values({ appleSubject: subject, email: verifiedEmail, encryptedAppleRefreshToken })

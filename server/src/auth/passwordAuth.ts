@@ -1,6 +1,7 @@
 import argon2 from 'argon2';
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
-import type { Queryable } from '../database/database.js';
+import type { Database, Queryable } from '../database/database.js';
+import { runTransaction } from '../database/runTransaction.js';
 import { ApiError } from '../http/ApiError.js';
 import type { Session } from './sessions.js';
 import { passwordResetCodes, sessions, users } from './tables.js';
@@ -53,11 +54,11 @@ export async function verifyCredentials(database: Queryable, { email, password }
 }
 
 export async function signInWithPassword(
-  database: Queryable,
+  database: Database,
   credentials: Credentials,
 ): Promise<AuthResponse> {
   const { id, passwordHash } = await verifyCredentials(database, credentials);
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     // Verification holds no lock, so the password may have been changed or the account deleted since.
     const user = await lockUser(transaction, id);
     if (user?.passwordHash !== passwordHash) throw createWrongPasswordError(401);
@@ -80,7 +81,7 @@ export async function replacePassword(
 }
 
 export async function changePassword(
-  database: Queryable,
+  database: Database,
   { ownerId, tokenHash }: Session,
   { currentPassword, newPassword }: { currentPassword: string; newPassword: string },
 ): Promise<void> {
@@ -89,7 +90,7 @@ export async function changePassword(
   if (!user || !isCorrect) throw createWrongPasswordError(403);
 
   const passwordHash = await hashPassword(newPassword);
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const lockedUser = await lockUser(transaction, ownerId);
     if (lockedUser?.passwordHash !== user.passwordHash) throw createWrongPasswordError(403);
     await replacePassword(transaction, ownerId, passwordHash, tokenHash);

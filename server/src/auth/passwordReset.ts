@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
-import type { Queryable } from '../database/database.js';
+import type { Database, Queryable } from '../database/database.js';
+import { runTransaction } from '../database/runTransaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/ApiError.js';
 import type { MailMessage } from './mailer.js';
@@ -46,8 +47,8 @@ async function lockPasswordUser(transaction: Queryable, email: string): Promise<
 }
 
 /** Returns the user's id, or `undefined` if the code was not stored. */
-const storeCode = (database: Queryable, email: string, codeHash: string) =>
-  database.transaction(async (transaction) => {
+const storeCode = (database: Database, email: string, codeHash: string) =>
+  runTransaction(database, async (transaction) => {
     const ownerId = await lockPasswordUser(transaction, email);
     if (!ownerId) return undefined;
     // This bounds the mail that a stranger can cause. The codes in the owner's inbox still work.
@@ -85,7 +86,7 @@ export async function resetPassword(
 ): Promise<AuthResponse> {
   const passwordHash = await hashPassword(newPassword);
   const hasCodeHash = eq(passwordResetCodes.codeHash, hashCode(dependencies, code));
-  return dependencies.database.transaction(async (transaction) => {
+  return runTransaction(dependencies.database, async (transaction) => {
     const userId = await lockPasswordUser(transaction, email);
     if (
       !userId ||

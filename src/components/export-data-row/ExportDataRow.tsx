@@ -1,4 +1,5 @@
 import { format } from 'date-fns';
+import Download from 'lucide-react-native/icons/download';
 import { useRef } from 'react';
 import { createDataExport } from '../../features/account/createDataExport';
 import { useAccount } from '../../hooks/useAccount';
@@ -34,8 +35,9 @@ export const ExportDataRow = () => {
 
   return (
     <LinkRow
+      icon={Download}
       title="Export my data"
-      detail="A JSON file with lockbox codes, without photos"
+      detail="JSON, with lockbox codes, no photos"
       onPress={exportData}
     />
   );

@@ -1,9 +1,13 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
+import { ExportDataRow } from '../../components/export-data-row/ExportDataRow';
+import { LinkRow } from '../../components/link-row/LinkRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { SectionTitle } from '../../components/section-title/SectionTitle';
 import { Viewfinder } from '../../components/viewfinder/Viewfinder';
+import type { ScreenProps } from '../../navigation/routes';
 
 const SECTIONS = [
   {
@@ -16,7 +20,7 @@ const SECTIONS = [
   },
   {
     title: 'On this phone',
-    text: 'Gear descriptions and serial numbers are read on this phone. Android reads text through Google Play services. Kitcall never asks for your location or contacts.',
+    text: 'Gear descriptions and serial numbers are read on this phone. Android reads text through Google Play services, which can send Google its own diagnostics. Kitcall never asks for your location or contacts.',
   },
   {
     title: 'Google and Apple',
@@ -24,11 +28,11 @@ const SECTIONS = [
   },
   {
     title: 'Export and delete',
-    text: 'Export or delete your data in Settings at any time. Deleting removes your records and photos, and ends the Google and Apple connections. The server keeps only a hash of each sign-in, linked to no one, to tell your other devices to erase their copy.',
+    text: 'Deleting removes your records and photos, and ends the Google and Apple connections. The server keeps only a hash of each sign-in, linked to no one, to tell your other devices to erase their copy.',
   },
 ];
 
-export const PrivacyScreen = () => (
+export const PrivacyScreen = ({ navigation }: ScreenProps<'Privacy'>) => (
   <Screen title="Privacy">
     <ScrollContent className="gap-2">
       <Viewfinder className="gap-1 p-5">
@@ -43,6 +47,10 @@ export const PrivacyScreen = () => (
           <AppText variant="prose">{text}</AppText>
         </View>
       ))}
+      <View>
+        <ExportDataRow />
+        <LinkRow icon={Trash} title="Delete account" onPress={() => navigation.navigate('DeleteAccount')} />
+      </View>
     </ScrollContent>
   </Screen>
 );

@@ -1,3 +1,4 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 import { ExportDataRow } from '../../components/export-data-row/ExportDataRow';
 import { LinkRow } from '../../components/link-row/LinkRow';
@@ -11,6 +12,7 @@ export const DataSection = () => {
       <SectionTitle title="Your data" />
       <ExportDataRow />
       <LinkRow
+        icon={ShieldCheck}
         title="Privacy"
         detail="What Kitcall stores, and where"
         onPress={() => navigation.navigate('Privacy')}

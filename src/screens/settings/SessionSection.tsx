@@ -24,7 +24,7 @@ function getSignOutConfirmation(changeCount: number, photoCount: number): Confir
   const verb = changeCount + photoCount === 1 ? 'has' : 'have';
   return {
     title: 'Sign out and lose changes?',
-    message: `${unsyncedWork.filter(Boolean).join(' and ')} ${verb} not synced yet. Connect first to keep your work.`,
+    message: `${unsyncedWork.filter(Boolean).join(' and ')} ${verb} not synced yet. Sync first to keep your work.`,
     confirmLabel: 'Sign out anyway',
   };
 }

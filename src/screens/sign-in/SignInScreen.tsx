@@ -33,17 +33,17 @@ export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
     sendRequest: async (body) => session.signIn(await api.request('post', '/auth/login', { body })),
   });
   const canContinueOffline = storedUser !== null && (isOffline || isServerUnreachable(form.requestError));
+  const areAlternativesHidden = isKeyboardVisible || (canContinueOffline && isOffline);
 
   const actions = (
     <>
       <SubmitButton label="Sign in" form={form} />
       {canContinueOffline && <Button label="Continue offline" onPress={() => session.continueOffline()} />}
-      {!isKeyboardVisible && !(canContinueOffline && isOffline) && (
-        <>
-          {canUseApple && <AppleButton onSignedIn={(response) => session.signIn(response, 'apple')} />}
-          <Button label="Create account" onPress={() => navigation.navigate('CreateAccount')} />
-        </>
-      )}
+      {/* Hidden, not unmounted: Apple's sheet can open the keyboard, and its outcome must still show. */}
+      <View className="gap-2" style={{ display: areAlternativesHidden ? 'none' : 'flex' }}>
+        {canUseApple && <AppleButton onSignedIn={(response) => session.signIn(response, 'apple')} />}
+        <Button label="Create account" onPress={() => navigation.navigate('CreateAccount')} />
+      </View>
     </>
   );
 
@@ -54,7 +54,9 @@ export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
           <>
             <Brand isCompact={isWindowShort || storedUser !== null || isAccountDeleted} />
             {storedUser && (
-              <Notice message="You were signed out. Your work is still on this phone, and syncs when you sign in." />
+              <Notice
+                message={`You were signed out. ${canContinueOffline ? 'Keep working offline, and sign in later to sync.' : 'Your work is safe on this phone. Sign in to sync it.'}`}
+              />
             )}
             {isAccountDeleted && (
               <Notice tone="foreground" icon={Check} message="Your account and all its data were deleted." />
