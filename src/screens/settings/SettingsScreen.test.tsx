@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  createErrorHandler,
   createServicesWithAllSignInOptions,
   openSettings,
   openSettingsAsAppleUser,
@@ -13,7 +14,7 @@ import {
   buildShootItem,
 } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
-import { advanceTime, launchApp, openShoot, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, launchApp, openShoot, press, renderApp, waitForSync } from '../../../test/renderApp';
 
 const tripod = buildGear({ name: 'Tripod' });
 
@@ -26,6 +27,22 @@ async function openSettingsWithUnsyncedChange() {
   await press('Tripod', 'checkbox');
   await press('Back');
   await press('Back');
+  await press('Settings', 'tab');
+  return services;
+}
+
+/** The item syncs, and its photo stays on the phone because the server fails uploads. */
+async function openSettingsWithWaitingPhoto() {
+  const [shoot, drone] = [buildShoot(), buildGear({ name: 'Drone', highValue: true })];
+  const services = await renderApp([drone, shoot, buildShootItem(shoot, drone)]);
+  services.api.handlers['post /photos'] = createErrorHandler(500, 'internal_error');
+  await openShoot('Alder St listing', 'Start packing');
+  await press(/Drone/, 'checkbox');
+  await press('Take photo');
+  await waitForSync();
+
+  screen.unmount();
+  await launchApp(services);
   await press('Settings', 'tab');
   return services;
 }
@@ -149,6 +166,23 @@ describe('sign-out', () => {
     await press('Sign out');
 
     expect(screen.getByText(/1 change has not synced yet/)).toBeOnTheScreen();
+  });
+
+  it('warns about a photo that is not uploaded', async () => {
+    await openSettingsWithWaitingPhoto();
+
+    await press('Sign out');
+
+    expect(screen.getByText(/^1 photo has not synced yet/)).toBeOnTheScreen();
+  });
+
+  it('removes photos from the phone', async () => {
+    const { photoFiles } = await openSettingsWithWaitingPhoto();
+
+    await press('Sign out');
+    await press('Sign out anyway');
+
+    expect(photoFiles.listUris()).toEqual([]);
   });
 
   it('keeps the unsynced change if the user cancels', async () => {
