@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildGear } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
-import { press, renderApp, typeInto, waitForSync } from '../../../test/renderApp';
+import { advanceTime, press, renderApp, typeInto, waitForSync } from '../../../test/renderApp';
 
 async function openNewGear(services = createTestServices()) {
   await renderApp([], services);
@@ -112,6 +112,16 @@ it('shows each error under its field and saves nothing', async () => {
   expect(await saveGear(services)).toBeUndefined();
   expect(screen.getByText('Give this item a name')).toBeOnTheScreen();
   expect(screen.getByText('Enter an amount such as 1299.50')).toBeOnTheScreen();
+});
+
+it('removes the error once a name is typed', async () => {
+  await openNewGear();
+  await press('Save gear');
+
+  typeInto('Name', 'Tripod');
+  await advanceTime(0);
+
+  expect(screen.queryByText('Give this item a name')).toBeNull();
 });
 
 it('asks before it discards a changed form', async () => {

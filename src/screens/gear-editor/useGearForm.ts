@@ -21,6 +21,7 @@ export function useGearForm(initialFields: GearFields, isNew: boolean, decimalSe
     value: String(initialFields.value ?? '').replace('.', decimalSeparator),
   }));
   const form = useForm({ resolver: zodResolver(createGearFormSchema(decimalSeparator)), defaultValues });
+  const { isSubmitted } = form.formState;
   const chosenFields = useRef<Partial<Suggestion>>(isNew ? {} : initialFields);
 
   function setFields({ category, highValue }: Suggestion) {
@@ -29,7 +30,7 @@ export function useGearForm(initialFields: GearFields, isNew: boolean, decimalSe
   }
 
   function changeName(name: string) {
-    form.setValue('name', name, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+    form.setValue('name', name, { shouldDirty: true, shouldValidate: isSubmitted });
     setFields({ ...suggestFields(name), ...chosenFields.current });
   }
 

@@ -33,6 +33,7 @@ async function importGear({ api }, buttonName: string) {
 it('shows a bad row with its reason and imports the good one', async () => {
   const services = await previewFile('Name,Value\nTripod,329\nFlash,cheap');
 
+  expect(screen.getByText('1 new · 1 problem')).toBeOnTheScreen();
   expect(screen.getByText('Row 3 · Flash')).toBeOnTheScreen();
   expect(screen.getByText(/"cheap" isn't an amount/)).toBeOnTheScreen();
   expect(await importGear(services, 'Import 1 item')).toMatchObject([{ name: 'Tripod', value: 329 }]);

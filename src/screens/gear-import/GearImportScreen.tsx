@@ -69,7 +69,7 @@ export const GearImportScreen = () => {
         <EmptyView
           artwork={FileSpreadsheet}
           title="Bring your list"
-          message="Choose a CSV file from a spreadsheet or another gear app. Only a name column is needed, and you see every row before it is added."
+          message="Choose a CSV file from a spreadsheet or another gear app. You see every row before it is added."
         />
       )}
     </Screen>

@@ -10,17 +10,25 @@ import { canNameItems } from '../../features/gear-csv/columns';
 import {
   detectImportOptions,
   type ImportOptions,
+  type ImportPlan,
   needsFormatChoice,
   planGearImport,
 } from '../../features/gear-csv/planGearImport';
 import type { CsvTable } from '../../features/gear-csv/readCsvTable';
-import { formatCount } from '../../features/text/text';
+import { formatCount, joinDetails } from '../../features/text/text';
 import { useAccount } from '../../hooks/useAccount';
 import { useTask } from '../../hooks/useTask';
 import { ColumnMappingFields } from './ColumnMappingFields';
 import { ImportChoices } from './ImportChoices';
 import { ImportRowList } from './ImportRowList';
 import { useSaveImport } from './useSaveImport';
+
+const summarizePlan = ({ readyRows, duplicateRows, problemRows }: ImportPlan) =>
+  joinDetails(
+    `${readyRows.length} new`,
+    duplicateRows.length > 0 && formatCount(duplicateRows.length, 'duplicate'),
+    problemRows.length > 0 && formatCount(problemRows.length, 'problem'),
+  );
 
 type Props = { fileName: string; table: CsvTable; onChooseFile(): void };
 
@@ -68,11 +76,18 @@ export const ImportPreview = ({ fileName, table, onChooseFile }: Props) => {
     >
       <ImportRowList plan={plan}>
         <View className="gap-3">
-          <AppText variant="heading" numberOfLines={2}>
-            {fileName}
-          </AppText>
-          <ColumnMappingFields table={table} options={options} onChange={changeOptions} />
+          <View>
+            <AppText variant="heading" numberOfLines={2}>
+              {fileName}
+            </AppText>
+            {plan && (
+              <AppText tone={plan.problemRows.length > 0 ? 'warning' : 'muted'}>
+                {summarizePlan(plan)}
+              </AppText>
+            )}
+          </View>
           {plan && <ImportChoices plan={plan} options={options} onChange={changeOptions} />}
+          <ColumnMappingFields table={table} options={options} onChange={changeOptions} />
         </View>
       </ImportRowList>
     </Screen>
