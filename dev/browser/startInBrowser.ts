@@ -1,7 +1,8 @@
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 
-// Skia reads CanvasKit when it is imported, so the app is imported after CanvasKit has loaded.
-void LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` })
+// Skia reads CanvasKit when it is imported, so the app is imported after CanvasKit has loaded. Metro
+// resolves dynamic imports on demand, so a phone's development bundle contains neither.
+void import('./loadCanvasKit')
+  .then(({ loadCanvasKit }) => loadCanvasKit())
   .then(() => import('./BrowserApp'))
   .then(({ BrowserApp }) => registerRootComponent(BrowserApp));
