@@ -4,7 +4,7 @@ import type { Phrase } from './splitPhrases';
 import { hasKind, isGearToken, isIdentifier, isNoun, type Token } from './token';
 
 /** A phrase reduced to the name in it. */
-export type Candidate = Phrase & {
+export type Candidate = Omit<Phrase, 'isPair'> & {
   classification: Classification | undefined;
   /** Whether it names a brand or a model, and not only a type of gear. */
   isSpecific: boolean;
@@ -12,10 +12,15 @@ export type Candidate = Phrase & {
 
 const isProse = (token: Token | undefined) => hasKind(token, 'topic', 'filler');
 
+/** After a name, a participle or an adverb is prose: "FX3 rigged". */
+const endsName = (token: Token) =>
+  isProse(token) || (token.kind === 'unknown' && /^[a-z]{3,}(?:ed|ing|ly)$/.test(token.text));
+
 /** Whether the gear word only describes the topic after it: "drone shots", "Canon shooter". */
 function describesTopic(tokens: readonly Token[], lastGearIndex: number): boolean {
   const next = tokens[lastGearIndex + 1];
   if (next?.kind !== 'topic' || hasTrait(next.key, 'collectiveTopic')) return false;
+  if (tokens[tokens.length - 1]?.kind === 'modifier') return false;
   const gearTokens = tokens.filter(isGearToken);
   return gearTokens.every(isNoun) || gearTokens.every(({ kind }) => kind === 'brand');
 }
@@ -32,19 +37,22 @@ function trimName(phraseTokens: Token[]): Token[] {
   if (isNoun(phraseTokens[startIndex]) && hasKind(phraseTokens[startIndex - 1], 'topic')) startIndex--;
   while (startIndex > 0 && !isProse(phraseTokens[startIndex - 1])) startIndex--;
   let endIndex = lastGearIndex + 1;
-  while (endIndex < phraseTokens.length && !isProse(phraseTokens[endIndex])) endIndex++;
+  while (endIndex < phraseTokens.length && !endsName(phraseTokens[endIndex]!)) endIndex++;
   return phraseTokens.slice(startIndex, endIndex);
 }
 
 export function createCandidate(phrase: Phrase): Candidate {
   // The word after a subject is a verb, even if it can be gear: "I film weddings", "we light with strobes".
-  const startsWithVerb =
-    phrase.opener?.kind === 'subject' && !phrase.hasDeterminer && !isIdentifier(phrase.tokens[0]!);
+  const expectsVerb = phrase.opener?.kind === 'subject' || hasTrait(phrase.opener?.key, 'modalVerb');
+  const startsWithVerb = expectsVerb && !phrase.hasDeterminer && !isIdentifier(phrase.tokens[0]!);
   const tokens = trimName(startsWithVerb ? phrase.tokens.slice(1) : phrase.tokens);
   const isOnePair = phrase.isPair && tokens.some(({ key }) => hasTrait(key, 'pairedItem'));
   return {
-    ...phrase,
     tokens,
+    opener: phrase.opener,
+    closer: phrase.closer,
+    hasDeterminer: phrase.hasDeterminer,
+    isNegated: phrase.isNegated,
     quantity: isOnePair ? undefined : phrase.quantity,
     classification: classifyTokens(tokens),
     isSpecific: tokens.some(isIdentifier),

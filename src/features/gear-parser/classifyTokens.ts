@@ -1,6 +1,7 @@
 import type { GearCategory } from '../records/types';
 import { isTStop } from './lensNotation';
-import { findLastToken, type Token } from './token';
+import { hasTrait } from './lexicon';
+import { findLastToken, hasKind, type Token } from './token';
 
 export type Classification = { category: GearCategory; highValue: boolean };
 
@@ -19,10 +20,33 @@ function getDependentCategory(tokens: readonly Token[], noun: Token): GearCatego
 
 function getNounCategory(tokens: readonly Token[], noun: Token, model: Token | undefined) {
   if (noun.kind === 'dependentNoun') return getDependentCategory(tokens, noun);
+  // "XLR to 3.5mm cable"
+  if (
+    hasTrait(noun.key, 'connector') &&
+    tokens.some(({ kind, category }) => kind === 'noun' && category === 'audio')
+  )
+    return 'audio';
   if (!model || noun.category === 'lens' || !isDevice(noun)) return noun.category;
   // "Mavic 3 camera" is a drone, and "camera LP-E6" is a battery.
   const yieldsToModel = model.category === 'drone' || tokens.indexOf(model) > tokens.indexOf(noun);
   return yieldsToModel ? model.category : noun.category;
+}
+
+/** In "lens guards" and "drone skids", the unknown word is the item and the device is only its parent. */
+function modifiesUnknownNoun(tokens: readonly Token[], noun: Token): boolean {
+  const last = tokens[tokens.length - 1];
+  const isOrdinaryWord = last?.kind === 'unknown' && /^[a-z]{3,}$/.test(last.text);
+  return isOrdinaryWord && isDevice(noun) && !noun.isPlural && tokens[tokens.length - 2] === noun;
+}
+
+/** "Canon zoom" is a lens, but "Canon Prima Zoom 76" is a camera. */
+function isCameraName(tokens: readonly Token[], brand: Token, weakNoun: Token): boolean {
+  if (brand.category !== 'camera' || !hasTrait(weakNoun.key, 'cameraNameWord')) return false;
+  const isProductName = (token: Token) =>
+    hasKind(token, 'unknown', 'number', 'modifier') &&
+    token.key.length > 1 &&
+    !hasTrait(token.key, 'acronym');
+  return !hasTrait(brand.key, 'lensMaker') || weakNoun.category !== 'lens' || tokens.some(isProductName);
 }
 
 /** Goes through the evidence from the strongest to the weakest. */
@@ -30,19 +54,20 @@ function getCategory(tokens: readonly Token[]): GearCategory | undefined {
   const models = tokens.filter(({ kind }) => kind === 'model');
   const model = models.find(({ category }) => category !== 'camera') ?? models[0];
   const noun = findLastToken(tokens, 'noun', 'dependentNoun');
+  if (noun && modifiesUnknownNoun(tokens, noun)) return 'other';
   if (noun) return getNounCategory(tokens, noun, model);
   if (findLastToken(tokens, 'aperture')) return 'lens';
   if (model && model.category !== 'camera') return model.category;
 
   const weakNoun = findLastToken(tokens, 'weakNoun');
   const brand = tokens.find(({ kind }) => kind === 'brand');
-  // "Instax film", "R6 cards"
-  const endsWithMedia = weakNoun?.category === 'media' && weakNoun === tokens[tokens.length - 1];
-  if (endsWithMedia && weakNoun.key.length > 3) return 'media';
+  const isLastWord = weakNoun === tokens[tokens.length - 1];
+  if (isLastWord && hasTrait(weakNoun?.key, 'consumable')) return 'media';
   // The millimeters of "Tiffen 82mm" are a filter thread.
   if (findLastToken(tokens, 'focalLength')) return brand?.category === 'other' ? 'other' : 'lens';
   if (model) return model.category;
-  return weakNoun && (!brand || isDevice(brand)) ? weakNoun.category : brand?.category;
+  if (!weakNoun || !brand) return (weakNoun ?? brand)?.category;
+  return isDevice(brand) && !isCameraName(tokens, brand, weakNoun) ? weakNoun.category : brand.category;
 }
 
 /** Cameras, drones and cinema lenses are high-value. */

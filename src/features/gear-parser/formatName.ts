@@ -1,5 +1,5 @@
 import { LIMITS } from '../../services/api/generated/constants';
-import { truncateText } from '../text/text';
+
 import { singularize } from './inflection';
 import { hasTrait, toKey } from './lexicon';
 import { hasKind, type Token } from './token';
@@ -11,12 +11,12 @@ export type Maker = { brand: string | null; model: string | null };
 const MAX_CODE_LETTERS = 3;
 
 const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
-const fitText = (text: string, maxLength: number) => truncateText(text, maxLength).trim();
+const fitText = (text: string, maxLength: number) => text.slice(0, maxLength).trim();
 
 /** Restores the capitals of a word that was typed in lowercase. */
 function formatWord(word: string, isProperNoun: boolean): string {
   if (word !== word.toLowerCase()) return word;
-  const key = toKey(word);
+  const key = word.replace('-', '');
   if (hasTrait(key, 'acronym') || /^\d+[gt]b$/.test(word)) return word.toUpperCase();
   if (word.endsWith('s') && hasTrait(key.slice(0, -1), 'acronym'))
     return `${word.slice(0, -1).toUpperCase()}s`;
@@ -40,7 +40,7 @@ function formatToken(token: Token, followsMaker: boolean, isCounted: boolean): s
   const spelling = isMisspelled ? token.folded : token.text;
   const text = isCounted && isPlural(token) ? singularize(spelling) : spelling;
   if (hasKind(token, 'focalLength', 'aperture')) return text;
-  if (token.brand && toKey(text) === toKey(token.brand)) return token.brand;
+  if (token.kind === 'brand' && token.brand && toKey(text) === toKey(token.brand)) return token.brand;
 
   const isProperNoun = token.brand !== undefined || (followsMaker && token.kind === 'modifier');
   const words = text.split(' ');

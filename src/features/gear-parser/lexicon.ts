@@ -35,6 +35,8 @@ export type Lexicon = {
   termsByBrand: Map<string, Map<string, Term>>;
   /** The first `PREFIX_LENGTH` characters of every key, with digits as `#`. They end most lookups early. */
   prefixes: Set<string>;
+  /** The keys of the terms that are listed as several words. */
+  phraseKeys: Set<string>;
   keysByTrait: Map<string, Set<string>>;
   spelling: SpellingIndex;
 };
@@ -67,24 +69,36 @@ function expandAlternatives(pattern: string): string[] {
 export const listTerms = (list: TermList = ''): string[] =>
   list === '' ? [] : list.split(/,\s*/).flatMap(expandAlternatives);
 
-export const toKey = (text: string) => foldText(text).replace(/[^a-z0-9#]/g, '');
+export const toKey = (text: string) =>
+  foldText(text)
+    .replace('&', 'and')
+    .replace(/[^a-z0-9#]/g, '');
 
 function createLexicon(): Lexicon {
   const terms = new Map<string, Term>();
   const termsByBrand = new Map<string, Map<string, Term>>();
   const prefixes = new Set<string>();
+  const phraseKeys = new Set<string>();
+
+  function addKey(target: Map<string, Term>, key: string, term: Term, isPhrase: boolean) {
+    target.set(key, term);
+    if (key.length >= PREFIX_LENGTH) prefixes.add(key.slice(0, PREFIX_LENGTH).replace(/\d/g, '#'));
+    if (isPhrase) phraseKeys.add(key);
+  }
 
   /** A later term replaces an earlier one with the same key. A generated plural replaces nothing. */
   function addTerms(list: TermList | undefined, term: Term, target = terms) {
     const pluralTerm = (term.category || term.kind === 'topic') && { ...term, isPlural: true };
-    for (const text of listTerms(list)) {
-      const key = toKey(text);
-      target.set(key, term);
-      prefixes.add(key.slice(0, PREFIX_LENGTH).replace(/\d/g, '#'));
-      if (!pluralTerm || !/[a-z]{2}$/.test(key)) continue;
-      const pluralKey = pluralize(key);
-      if (!target.has(pluralKey)) target.set(pluralKey, pluralTerm);
-      if (key.length < PREFIX_LENGTH) prefixes.add(pluralKey.slice(0, PREFIX_LENGTH).replace(/\d/g, '#'));
+    for (const text of listTerms(
+      foldText(list ?? '')
+        .replace(/&/g, ' and ')
+        .replace(/[-.+]/g, ' '),
+    )) {
+      const isPhrase = text.includes(' ');
+      const key = isPhrase ? text.replace(/\s/g, '') : text;
+      addKey(target, key, term, isPhrase);
+      const pluralKey = pluralTerm && /.[a-z]$/.test(key) && (term.brand ? `${key}s` : pluralize(key));
+      if (pluralKey && !target.has(pluralKey)) addKey(target, pluralKey, pluralTerm, isPhrase);
     }
   }
 
@@ -128,6 +142,7 @@ function createLexicon(): Lexicon {
     terms,
     termsByBrand,
     prefixes,
+    phraseKeys,
     keysByTrait: new Map(
       Object.entries(TRAITS).map(([trait, list]) => [trait, new Set(listTerms(list).map(toKey))]),
     ),

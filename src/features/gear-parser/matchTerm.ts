@@ -1,9 +1,10 @@
+import { GRAMMAR } from './catalog/grammar';
 import { type Lexicon, PREFIX_LENGTH, type Term } from './lexicon';
 
 /** A run of letters or of digits within a word. `shape` has `#` for each digit. */
 export type Atom = { text: string; shape: string; isNumber: boolean };
 
-export type MatchableWord = { atoms: Atom[]; isFocalLength: boolean };
+export type MatchableWord = { atoms: Atom[]; isFocalLength: boolean; isMultiplier: boolean };
 
 export type TermMatch = { term: Term; key: string; wordCount: number; endsInsideWord: boolean };
 
@@ -14,7 +15,7 @@ const MAX_WORD_COUNT = 5;
 const ATOM = /\d+|(?<=\d)[a-z]{1,2}?(?=mk|mark|ii|iv)|[a-z]+/g;
 
 export function splitAtoms(foldedWord: string): Atom[] {
-  const atomTexts = foldedWord.match(ATOM) ?? [];
+  const atomTexts = foldedWord.replace('&', ' and ').match(ATOM) ?? [];
   return atomTexts.map((text) => {
     const isNumber = text < 'a';
     return { text, isNumber, shape: isNumber ? '#'.repeat(text.length) : text };
@@ -23,7 +24,19 @@ export function splitAtoms(foldedWord: string): Atom[] {
 
 /** A model or brand may be followed by more within its word ("a7iv", "Summicron-M"). Other terms may not. */
 const canEndInsideWord = (term: Term, key: string, shape: string) =>
-  (term.kind === 'model' || term.kind === 'brand') && (key !== shape ? /[a-z]/.test(key) : key.length > 2);
+  (term.kind === 'model' || term.kind === 'brand') &&
+  (key.length > 3 || (key !== shape ? /[a-z]/.test(key) : key.length > 2));
+
+/** People space gear names freely ("gorilla pod"). Other words join only as listed: "a long" is not "along". */
+function canJoinWords(
+  lexicon: Lexicon,
+  term: Term,
+  key: string,
+  shorterMatch: TermMatch | undefined,
+): boolean {
+  if (lexicon.phraseKeys.has(key) || /\d/.test(key)) return true;
+  return term.category !== undefined && !(shorterMatch && shorterMatch.term.kind in GRAMMAR);
+}
 
 /**
  * Returns the longest term that starts at `words[startIndex]`. Keys are built from atoms without the spaces
@@ -46,6 +59,8 @@ export function matchTerm(
   for (let wordCount = 1; wordCount <= MAX_WORD_COUNT; wordCount++) {
     const word = words[startIndex + wordCount - 1];
     if (!word || word.atoms.length === 0) break;
+    // "Forza 60 x2" is two lights and not a "60x", but "One X2" is a model.
+    if (wordCount > 1 && word.isMultiplier && (endsWithNumber || key.length < 3)) break;
     hasFocalLength ||= word.isFocalLength;
     for (let atomIndex = 0; atomIndex < word.atoms.length; atomIndex++) {
       const atom = word.atoms[atomIndex]!;
@@ -58,6 +73,7 @@ export function matchTerm(
       const term = brandTerms?.get(key) ?? brandTerms?.get(shape) ?? terms.get(key) ?? terms.get(shape);
       // "Z 50mm" is a lens, not the Z50.
       if (!term || (hasFocalLength && term.kind !== 'noun')) continue;
+      if (wordCount > 1 && !canJoinWords(lexicon, term, key, match)) continue;
       // "Panasonic S5" does not start with a plural.
       if (term.isPlural && atomIndex === 0 && atom.text.length === 1) continue;
       const endsInsideWord = atomIndex < word.atoms.length - 1;

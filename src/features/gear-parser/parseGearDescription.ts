@@ -10,14 +10,16 @@ export type ParsedGear = GearClassification & { name: string; quantity: number }
 
 export const MAX_DESCRIPTION_LENGTH = 500;
 
-function toParsedGear({ tokens, qualifier, category, highValue, quantity = 1 }: Item): ParsedGear {
+function toParsedGear({ tokens, qualifier, classification, quantity = 1 }: Item): ParsedGear {
   const isCounted = quantity > 1;
+  const { brand, model } = getMaker(tokens, isCounted);
   return {
-    name: formatName([...tokens, ...qualifier], isCounted),
-    category,
+    name: formatName(tokens.concat(qualifier), isCounted),
+    category: classification.category,
     quantity: Math.min(Math.max(quantity, 1), LIMITS.quantity),
-    highValue,
-    ...getMaker(tokens, isCounted),
+    highValue: classification.highValue,
+    brand,
+    model,
   };
 }
 

@@ -1,10 +1,12 @@
 import { isAperture } from './lensNotation';
+import { hasTrait } from './lexicon';
 import { isCountingUnit, resolveMultiplier, resolveNumber, type TokenContext } from './resolveNumbers';
 import { changeKind, hasKind, isNameToken, isNoun, type Token } from './token';
 
 /** Lens names are full of abbreviations that are also words: "70-200 IS", "AT-X", "Pentax A 50mm". */
 function isAbbreviation({ token, previous, next }: TokenContext): boolean {
-  if (isNoun(previous) && previous?.category !== 'lens') return false;
+  // In text that is all capitals, "MY CAMERA IS" is no abbreviation.
+  if (previous?.kind === 'noun' && /^[A-Z]{4,}$/.test(previous.text)) return false;
   if (/^(?:IS|IF|DO|AT|AS|ME|IN|A)$/.test(token.text)) return next?.kind !== 'determiner';
   const endsLensName = /^(?:usm|stm|ii|iii|pro|)$/.test(next?.key ?? '');
   return (
@@ -18,6 +20,12 @@ function isModelSuffix({ token, next }: TokenContext): boolean {
   return token.text === 'Plus' || !isNameToken(next);
 }
 
+function joinsConnectorEnds({ tokens, index }: TokenContext): boolean {
+  const following = tokens.slice(index + 1, index + 5);
+  const connectorIndex = following.findIndex(({ folded }) => hasTrait(folded.split(' ').pop(), 'connector'));
+  return connectorIndex >= 0 && following.slice(0, connectorIndex).every(isNameToken);
+}
+
 /** Whether a word of the sentence grammar is part of a model name here. */
 function isPartOfName(context: TokenContext): boolean {
   const { token, previous, next } = context;
@@ -25,9 +33,14 @@ function isPartOfName(context: TokenContext): boolean {
   if (token.key === 'i' || token.kind === 'quantity') {
     // "Mark I", "Mark two", "Mamiya Six"
     const endsName = !isNameToken(next) && !hasKind(next, 'carryVerb', 'activityVerb');
-    return previous.key === 'mark' || previous.key === 'mk' || (previous.kind === 'brand' && endsName);
+    return (
+      previous.key === 'mark' ||
+      previous.key === 'mk' ||
+      (previous.kind === 'brand' && (endsName || token.text === 'One'))
+    );
   }
   if (token.key === 'plus') return isModelSuffix(context);
+  if (token.key === 'to') return joinsConnectorEnds(context);
   // "36 in softbox"
   if (token.key === 'in' && previous.kind === 'number') return isNoun(next);
   return isAbbreviation(context);
@@ -47,8 +60,14 @@ const isForeignCode = (token: Token, owner: Token | undefined) =>
 function resolveToken(context: TokenContext, owner: Token | undefined): Token {
   const { token, previous } = context;
   if (isCountingUnit(context)) return changeKind(token, 'countingUnit');
+  // "three point lighting"
+  if (token.kind === 'quantity' && hasTrait(context.next?.key, 'measurementUnit'))
+    return changeKind(token, 'modifier');
   if (token.kind === 'number') return resolveNumber(context);
   if (previous?.kind === 'focalLength' && isAperture(token.folded)) return changeKind(token, 'aperture');
+  // "XCD 38V", "RF 85L"
+  if (previous?.kind === 'mount' && /^\d{2,3}[a-z]$/.test(token.folded))
+    return changeKind(token, 'focalLength');
   if (token.kind === 'unknown') return resolveMultiplier(context);
   if (token.kind === 'dash' && (!previous || previous.kind === 'newline')) return changeKind(token, 'bullet');
   if (isForeignCode(token, owner)) return changeKind(token, 'unknown');

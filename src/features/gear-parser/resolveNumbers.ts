@@ -13,6 +13,8 @@ export type TokenContext = {
 };
 
 const MULTIPLIER = /^(?:x(\d{1,3})|(\d{1,3})(?:x|pcs|pc|-?pack|pk))$/;
+const TELECONVERTER_FACTOR = /^1\.[47]x(?:ii|iii)?$/;
+const MIN_FOCAL_LENGTH = 8;
 const MAX_NAME_LOOKAHEAD = 5;
 
 /** Larger numbers are model numbers or sizes: "120 film rolls", "360 cameras". */
@@ -32,12 +34,16 @@ function precedesPluralName({ tokens, index }: TokenContext): boolean {
 }
 
 /** "RF 85", "Sigma 35", "Batis 25", "100 macro". */
-function isFocalLengthNumber({ token, previous, next }: TokenContext): boolean {
+function isFocalLengthNumber(context: TokenContext): boolean {
+  const { token, previous, next } = context;
   const value = Number(token.key);
-  if (next?.category === 'lens' && value > LIMITS.quantity) return true;
+  // "Minolta 110 Zoom" is a camera, and no zoom lens has one focal length.
+  const precedesLensWord = next?.category === 'lens' && next.key !== 'zoom';
+  if (precedesLensWord && value > LIMITS.quantity) return true;
+  if (previous?.kind === 'mount' && value >= MIN_FOCAL_LENGTH && !precedesPluralName(context)) return true;
   if (!isCommonFocalLength(token.key)) return false;
-  if (next?.category === 'lens' && !next.isPlural) return true;
-  if (previous?.kind === 'brand') return previous.category === 'lens' || previous.category === 'camera';
+  if (precedesLensWord && !next.isPlural) return true;
+  if (previous?.kind === 'brand') return previous.category === 'lens' || hasTrait(previous.key, 'lensMaker');
   return previous?.kind === 'mount' || (previous?.kind === 'model' && previous.category === 'lens');
 }
 
@@ -52,7 +58,13 @@ function isCount(context: TokenContext): boolean {
   }
   // "The 20" is a lens, but "batteries: 20" is a count.
   if (isCommonFocalLength(token.key) && !isNameToken(next)) {
-    return value <= LIMITS.quantity && hasKind(previous, 'colon', 'open', 'dash');
+    const countedCategory = context.tokens[context.index - 2]?.category;
+    return (
+      value <= LIMITS.quantity &&
+      hasKind(previous, 'colon', 'open', 'dash') &&
+      countedCategory !== undefined &&
+      countedCategory !== 'lens'
+    );
   }
   return value <= LIMITS.quantity || (value <= MAX_COUNT && precedesPluralName(context));
 }
@@ -61,6 +73,7 @@ function isCount(context: TokenContext): boolean {
 export function resolveNumber(context: TokenContext): Token {
   const { token, previous, next } = context;
   const value = Number(token.key);
+  if (token.key === '0' && !isNameToken(previous)) return changeKind(token, 'negation');
   if (hasTrait(next?.key, 'measurementUnit') || token.key.startsWith('0')) return token;
   const hasUnitAfter = next?.kind === 'countingUnit' || next?.key === 'pack';
   const hasUnitBefore = previous?.kind === 'countingUnit' && value <= LIMITS.quantity;
@@ -73,10 +86,13 @@ export function resolveNumber(context: TokenContext): Token {
 
 /** Decides whether "x2" or "2x" is a quantity. In "Kodak X2" it is a model, in "2x extender" a magnification. */
 export function resolveMultiplier({ tokens, index, token, previous }: TokenContext): Token {
+  if (TELECONVERTER_FACTOR.test(token.folded)) return { ...token, kind: 'weakNoun', category: 'lens' };
   const [, countAfterSign, countBeforeSign] = MULTIPLIER.exec(token.folded) ?? [];
   const count = countAfterSign ?? countBeforeSign;
   if (count === undefined) return token;
-  const isModel = previous?.kind === 'brand' && previous.category === 'camera' && token.text.startsWith('X');
+  const isModel =
+    token.text.startsWith('X') &&
+    (previous?.kind === 'brand' || (Number(count) > LIMITS.quantity && !isNoun(previous)));
   const neighbors = tokens.slice(Math.max(index - 1, 0), index + 3);
   const isMagnification = token.key === '2x' && neighbors.some(({ key }) => hasTrait(key, 'magnifier'));
   return isModel || isMagnification ? token : toQuantity(token, Number(count));

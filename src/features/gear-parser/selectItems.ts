@@ -1,12 +1,13 @@
 import { type Candidate, createCandidate, getCategory } from './candidates';
 import { type Classification, classifyAs } from './classifyTokens';
 import { hasTrait } from './lexicon';
-import { isCircumstance, isHeading, isRemark } from './proseRoles';
+import { isCircumstance, isHeading, isRemark, sharesTopic } from './proseRoles';
 import type { Phrase } from './splitPhrases';
-import type { Token } from './token';
+import { isGearToken, type Token } from './token';
 import { isBareFocalLength, isUnknownGear, type ListContext } from './unknownEntries';
 
-export type Item = Classification & {
+export type Item = {
+  classification: Classification;
   tokens: Token[];
   /** What an accessory fits, which ends its name: "for Canon R6". */
   qualifier: Token[];
@@ -28,11 +29,41 @@ function getQualifier(
 }
 
 function classifyCandidate(candidate: Candidate, context: ListContext, heading: Candidate | undefined) {
-  if (candidate.classification) return candidate.classification;
+  // In "Tripod: Peak Design", the heading says more than the brand.
+  const hasOnlyBrand = candidate.tokens.every((token) => token.kind === 'brand' || !isGearToken(token));
+  const headingCategory = heading?.isSpecific ? undefined : getCategory(heading);
+  if (candidate.classification) {
+    return headingCategory && hasOnlyBrand && heading?.closer?.kind !== 'copula'
+      ? classifyAs(headingCategory, candidate.tokens)
+      : candidate.classification;
+  }
   if (isBareFocalLength(candidate, context)) return classifyAs('lens', candidate.tokens);
   return isUnknownGear(candidate, context)
     ? classifyAs(getCategory(heading) ?? 'other', candidate.tokens)
     : undefined;
+}
+
+function createItem(
+  candidate: Candidate,
+  classification: Classification,
+  heading: Candidate | undefined,
+  next: Candidate | undefined,
+): Item {
+  const { tokens, quantity, closer } = candidate;
+  const hasSibling =
+    next !== undefined &&
+    next.opener === closer &&
+    (getCategory(next) ?? classification.category) === classification.category;
+  if (!heading || hasSibling) return { classification, tokens, qualifier: [], quantity };
+  // A heading with one example is part of that item: "two batteries (LP-E17)" is "LP-E17 battery" twice.
+  const lacksNoun =
+    closer?.kind === 'close' && !tokens.some(({ key }) => heading.tokens.some((token) => token.key === key));
+  return {
+    classification,
+    tokens: lacksNoun ? [...tokens, ...heading.tokens] : tokens,
+    qualifier: [],
+    quantity: quantity ?? heading.quantity,
+  };
 }
 
 /** Decides which phrases are items. */
@@ -51,7 +82,7 @@ export function selectItems(phrases: readonly Phrase[]): Item[] {
     const heading = headings.has(neighbor) ? neighbor : undefined;
     followsGear ||= previous?.classification !== undefined || items.size > 0;
 
-    if (candidate.isNegated || candidate.tokens.length === 0) return;
+    if (candidate.isNegated || candidate.tokens.length === 0 || sharesTopic(candidate, following[0])) return;
     if (isCircumstance(candidate, neighborItem !== undefined)) {
       if (neighbor && neighborItem) neighborItem.qualifier = getQualifier(neighbor, candidate);
       return;
@@ -65,11 +96,7 @@ export function selectItems(phrases: readonly Phrase[]): Item[] {
     const continuesProse = candidate.opener?.key === 'and' && neighbor !== undefined && !neighborItem;
     const classification = classifyCandidate(candidate, { followsGear, continuesProse, following }, heading);
     if (!classification) return;
-    // "Two lights: Aputure 300d" counts its only example.
-    const inheritedQuantity =
-      getCategory(following[0]) === classification.category ? undefined : heading?.quantity;
-    const quantity = candidate.quantity ?? inheritedQuantity;
-    items.set(candidate, { ...classification, tokens: candidate.tokens, qualifier: [], quantity });
+    items.set(candidate, createItem(candidate, classification, heading, following[0]));
   });
   return [...items.values()];
 }

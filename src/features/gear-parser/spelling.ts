@@ -1,3 +1,6 @@
+import { EDITABLE_SHORT_WORDS } from './catalog/traits';
+import { pluralize } from './inflection';
+
 export type SpellingIndex = {
   /** The catalog's words by first letter and length. People rarely mistype the first letter. */
   buckets: Map<string, string[]>;
@@ -39,7 +42,7 @@ function isTypoOf(typed: string, word: string): boolean {
   while (index < typed.length && typed[index] === word[index]) index++;
   const isSwap = typed[index] === word[index + 1] && typed[index + 1] === word[index];
   if (isSwap && typed.slice(index + 2) === word.slice(index + 2)) return true;
-  if (word.length < MIN_EDITABLE_LENGTH) return false;
+  if (word.length < MIN_EDITABLE_LENGTH && !EDITABLE_SHORT_WORDS.includes(word)) return false;
   const typedRest = typed.slice(typed.length < word.length ? index : index + 1);
   return typedRest === word.slice(typed.length > word.length ? index : index + 1);
 }
@@ -57,6 +60,7 @@ function findCorrection(index: SpellingIndex, typed: string): string | undefined
 export function correctSpelling(index: SpellingIndex, typed: string): string {
   if (!/^[a-z]{4,16}$/.test(typed) || /(?:ed|ing|ly)$/.test(typed)) return typed;
   const singular = typed.endsWith('s') ? findCorrection(index, typed.slice(0, -1)) : undefined;
-  if (singular && !index.correctWords.has(typed)) return singular.endsWith('s') ? singular : `${singular}s`;
+  if (singular && !index.correctWords.has(typed))
+    return singular.endsWith('s') ? singular : pluralize(singular);
   return findCorrection(index, typed) ?? typed;
 }

@@ -1,6 +1,6 @@
 import { hasTrait } from './lexicon';
 import { startsNewItem } from './startsNewItem';
-import { hasKind, isNameToken, type Token, type TokenKind } from './token';
+import { hasKind, isGearToken, isNameToken, type Token, type TokenKind } from './token';
 
 /** A run of name tokens, with what the grammar around it says about it. */
 export type Phrase = {
@@ -49,7 +49,10 @@ function isTrailingQuantity(tokens: readonly Token[], index: number): boolean {
   return !isNameToken(next);
 }
 
-function continuesNegation(negation: Token | undefined, token: Token): boolean {
+function continuesNegation(negation: Token | undefined, previous: Token | undefined, token: Token): boolean {
+  if (negation?.kind === 'colon') return !hasKind(token, 'period', 'newline', 'contrast');
+  // "I sold the 7D and bought an R7"
+  if (previous?.key === 'and' && hasKind(token, 'carryVerb', 'activityVerb', 'preposition')) return false;
   return !CLAUSE_ENDS.has(token.kind) || (token.key === 'and' && hasTrait(negation?.key, 'listNegation'));
 }
 
@@ -69,13 +72,15 @@ class PhraseSplitter {
     if (this.openPhrase) {
       this.openPhrase.tokens.push(token);
     } else if (token.kind !== 'filler') {
-      const { opener, negation, prefix } = this;
+      const { quantity, isPair, hasDeterminer } = this.prefix;
       this.openPhrase = {
-        ...prefix,
         tokens: [token],
-        opener,
+        opener: this.opener,
         closer: undefined,
-        isNegated: negation !== undefined,
+        quantity,
+        isPair,
+        hasDeterminer,
+        isNegated: this.negation !== undefined,
       };
       this.lastPhrase = this.openPhrase;
       this.phrases.push(this.openPhrase);
@@ -92,8 +97,11 @@ class PhraseSplitter {
 
   /** Reads a determiner, a quantity or a counting unit. After a name it starts the next item. */
   readPrefix(token: Token) {
-    if (this.openPhrase && token.kind !== 'countingUnit')
-      this.opener = this.openPhrase.closer = createImpliedComma();
+    if (this.openPhrase && token.kind !== 'countingUnit') {
+      // Unknown words before a determiner are a verb, and not a list entry: "update the website".
+      this.opener = this.openPhrase.tokens.some(isGearToken) ? createImpliedComma() : token;
+      this.openPhrase.closer = this.opener;
+    }
     this.openPhrase = undefined;
     this.prefix = {
       quantity: token.quantity ?? this.prefix.quantity,
@@ -103,6 +111,7 @@ class PhraseSplitter {
   }
 
   readGrammar(token: Token) {
+    const previous = this.openPhrase ? undefined : this.opener;
     if (this.lastPhrase) {
       this.lastPhrase.closer ??= token;
       this.lastPhrase.isNegated ||= token.kind === 'exclusion';
@@ -111,9 +120,14 @@ class PhraseSplitter {
     this.openPhrase = undefined;
     // "(2) batteries" keeps its quantity.
     if (token.kind !== 'close') this.prefix = EMPTY_PREFIX;
+    // After "Don't need:", the colon stands for a negation of the whole list.
+    const negatesList =
+      token.kind === 'colon' &&
+      this.negation !== undefined &&
+      !this.phrases[this.phrases.length - 1]?.isNegated;
+    if (token.kind === 'negation' || negatesList) this.negation = token;
+    else if (!continuesNegation(this.negation, previous, token)) this.negation = undefined;
     this.opener = token;
-    if (token.kind === 'negation') this.negation = token;
-    else if (!continuesNegation(this.negation, token)) this.negation = undefined;
   }
 
   get acceptsTrailingQuantity() {

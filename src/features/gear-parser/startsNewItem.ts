@@ -28,12 +28,32 @@ function startsWithFocalLength(nameTokens: readonly Token[]): boolean {
   );
 }
 
+/** "R6 tripod" is two items, but "70-200 tripod collar" and "Mavic 3 drone" are one each. */
+function startsWithStandaloneNoun(
+  nameTokens: readonly Token[],
+  token: Token,
+  next: Token | undefined,
+): boolean {
+  if (token.kind !== 'noun' || !hasTrait(token.key, 'standaloneNoun')) return false;
+  if (isNoun(next) && (next?.category === 'support' || next?.category === 'other')) return false;
+  const last = findLastToken(nameTokens, 'model', 'aperture', 'noun');
+  // The cameras of DJI are gimbals too.
+  const isCamera = last?.kind === 'model' && last.category === 'camera' && last.brand !== 'DJI';
+  return (
+    isCamera ||
+    last?.kind === 'aperture' ||
+    last?.key === 'lens' ||
+    (last?.kind === 'noun' && hasTrait(last.key, 'standaloneNoun') && last.key !== 'drone')
+  );
+}
+
 /** Whether `token` starts another item although nothing separates it from `nameTokens`, as in dictated text. */
 export function startsNewItem(nameTokens: readonly Token[], token: Token, next: Token | undefined): boolean {
   const previous = nameTokens[nameTokens.length - 1];
   if (token.kind === 'brand') return startsWithBrand(nameTokens, token, next);
   if (token.kind === 'focalLength') return startsWithFocalLength(nameTokens);
   if (token.kind === 'mount') return next?.kind === 'focalLength' && startsWithFocalLength(nameTokens);
+  if (startsWithStandaloneNoun(nameTokens, token, next)) return true;
   if (
     !hasKind(token, 'noun', 'model') ||
     previous?.category === undefined ||

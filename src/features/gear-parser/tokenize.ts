@@ -13,7 +13,7 @@ const SYMBOL_KINDS: Record<string, TokenKind> = {
   '/': 'comma',
   '|': 'comma',
   '+': 'conjunction',
-  '&': 'conjunction',
+
   '.': 'period',
   '!': 'period',
   '?': 'period',
@@ -36,19 +36,28 @@ const SYMBOL_KINDS: Record<string, TokenKind> = {
   '°': 'modifier',
 };
 
+/** Both Canon and Aputure have a 600D. */
+const SHARED_CODE = /^\d{2,3}d/;
+
 /** Not "x2", which is a quantity. */
 const MODEL_CODE = /^(?!x\d)[a-z]{1,2}-?\d/;
 
+/** The rest of "a 6400" or "a 7 III". */
+const SPACED_SONY_MODEL = /^(?:[56]\d00 |[179][rsc]? ?(?:ii|iv))/;
+
 const FOREIGN_WORD = /^[\u00c0-\u1fff\u3040-\ud7a3]/;
 
-function analyzeWord(lexicon: Lexicon, word: Word, nextWord: Word | undefined): AnalyzedWord {
-  if (/\d/.test(word.folded)) {
-    const isFocal = isFocalLength(word.folded, nextWord?.folded ?? '');
-    return { text: word.text, folded: word.folded, atoms: splitAtoms(word.folded), isFocalLength: isFocal };
-  }
-  const isKnown = lexicon.terms.has(word.folded);
-  const folded = isKnown ? word.folded : correctSpelling(lexicon.spelling, word.folded);
-  return { text: word.text, folded, atoms: splitAtoms(folded), isFocalLength: false };
+function analyzeWord(lexicon: Lexicon, word: Word, nextWord = ''): AnalyzedWord {
+  const hasDigit = /\d/.test(word.folded);
+  const isCorrect = hasDigit || lexicon.terms.has(word.folded);
+  const folded = isCorrect ? word.folded : correctSpelling(lexicon.spelling, word.folded);
+  return {
+    text: word.text,
+    folded,
+    atoms: splitAtoms(folded),
+    isFocalLength: hasDigit && isFocalLength(folded, nextWord),
+    isMultiplier: folded.startsWith('x') && /^x\d\d?$/.test(folded === 'x' ? folded + nextWord : folded),
+  };
 }
 
 /** Finds gear in a later part of a hyphenated word: "mini-tripod", "APO-Summicron". */
@@ -56,7 +65,7 @@ function matchHyphenatedPart(lexicon: Lexicon, word: AnalyzedWord): TermMatch | 
   if (word.isFocalLength) return undefined;
   for (const part of word.folded.split('-', 4).slice(1)) {
     if (part.length < 4) continue;
-    const match = matchTerm(lexicon, [{ atoms: splitAtoms(part), isFocalLength: false }], 0, undefined);
+    const match = matchTerm(lexicon, [{ ...word, atoms: splitAtoms(part) }], 0, undefined);
     if (match?.term.category) return match;
   }
   return undefined;
@@ -75,7 +84,11 @@ function findMatch(lexicon: Lexicon, words: AnalyzedWord[], index: number, brand
   const match = matchTerm(lexicon, words, index, brand);
   if (!match) return word.folded.includes('-') ? matchHyphenatedPart(lexicon, word) : undefined;
   // In "a 7 foot stand" and "a 1.4x extender", "a" is the article and not the start of a model.
-  const isArticle = word.folded === 'a' && match.term.category !== undefined && brand === undefined;
+  const isArticle =
+    word.folded === 'a' &&
+    (match.term.category !== undefined || match.term.kind === 'mount') &&
+    brand === undefined &&
+    !SPACED_SONY_MODEL.test(`${words[index + 1]?.folded} ${words[index + 2]?.folded}`);
   return isArticle ? matchTerm(lexicon, [word], 0, brand) : match;
 }
 
@@ -95,7 +108,9 @@ function createToken(words: AnalyzedWord[], index: number, match: TermMatch | un
 /** Splits `text` into catalog terms, lens notation, numbers, unknown words and punctuation. */
 export function tokenize(text: string): Token[] {
   const lexicon = getLexicon();
-  const words = splitWords(text).map((word, index, all) => analyzeWord(lexicon, word, all[index + 1]));
+  const words = splitWords(text).map((word, index, all) =>
+    analyzeWord(lexicon, word, all[index + 1]?.folded),
+  );
   const tokens: Token[] = [];
   /** The maker whose name was just read. Its short codes ("X4", "T7") take precedence. */
   let adjacentBrand: string | undefined;
@@ -105,7 +120,8 @@ export function tokenize(text: string): Token[] {
   for (let index = 0; index < words.length;) {
     let match = findMatch(lexicon, words, index, adjacentBrand);
     const startsEntry = hasKind(tokens[tokens.length - 1], 'comma', 'conjunction', 'determiner');
-    if (!match && lastBrand && startsEntry && MODEL_CODE.test(words[index]!.folded)) {
+    const { folded } = words[index]!;
+    if (lastBrand && startsEntry && (match ? SHARED_CODE : MODEL_CODE).test(folded)) {
       match = findMatch(lexicon, words, index, lastBrand);
     }
     const token = createToken(words, index, match);

@@ -1,5 +1,5 @@
 import type { Candidate } from './candidates';
-import { isCommonFocalLength } from './lensNotation';
+import { isCommonFocalLength, isFocalLength } from './lensNotation';
 import { hasKind, type TokenKind } from './token';
 
 // The catalog knows no word of these phrases, so only their form and position can show that they are gear.
@@ -41,7 +41,8 @@ function startsList(following: readonly Candidate[]): boolean {
     if (next.classification) return true;
     if (!looksLikeListEntry(next)) return false;
   }
-  return following.length > 0;
+  // Two unknown words are more often two people.
+  return following.length > 1;
 }
 
 /** An unknown entry is gear if it is carried or counted, or is listed together with gear. */
@@ -57,13 +58,14 @@ export function isUnknownGear(candidate: Candidate, context: ListContext): boole
   return hasDeterminer || isModelName || startsList(context.following);
 }
 
-/** Whether a number among gear is a prime lens: "the 85", "35 and 50 L". */
+/** Whether a number among gear is a lens: "the 85", "two 50s", "70 200". */
 export function isBareFocalLength({ tokens, opener }: Candidate, context: ListContext): boolean {
   const [first, ...suffixes] = tokens;
+  const isSpacedRange = isFocalLength(`${first?.key}-${suffixes[0]?.key}`, '');
   return (
-    first?.kind === 'number' &&
-    isCommonFocalLength(first.key) &&
-    suffixes.every(({ key }) => key.length <= 2) &&
+    first !== undefined &&
+    (isCommonFocalLength(first.key.replace(/(?:[spv]|dx)$/, '')) || isSpacedRange) &&
+    suffixes.every(({ key, kind }) => key.length <= 2 || kind === 'number') &&
     opener?.kind !== 'functionWord' &&
     opener?.key !== 'at' &&
     (context.followsGear || context.following.some((next) => next.classification))

@@ -1,33 +1,28 @@
+import Hash from 'lucide-react-native/icons/hash';
+import List from 'lucide-react-native/icons/list';
+import Zap from 'lucide-react-native/icons/zap';
 import { View } from 'react-native';
-import { AppText } from '../../components/app-text/AppText';
-import { CategoryIcon } from '../../components/category-icon/CategoryIcon';
+import { Icon } from '../../components/icon/Icon';
 import { ListRow } from '../../components/list-row/ListRow';
 import { SectionTitle } from '../../components/section-title/SectionTitle';
-import type { GearCategory } from '../../features/records/types';
 
-const TIPS: { category: GearCategory; title: string; example: string }[] = [
-  {
-    category: 'camera',
-    title: 'Write a sentence or paste a list',
-    example: 'I shoot weddings with a Nikon Z8',
-  },
-  { category: 'lens', title: 'Shorthand is fine', example: 'a7iv, 24-70 2.8, nifty fifty' },
-  { category: 'power', title: 'Say how many', example: 'two flashes, batteries x4' },
+const TIPS = [
+  { icon: List, title: 'A sentence or a list', detail: 'Type, dictate or paste it' },
+  { icon: Zap, title: 'Shorthand is fine', detail: '"a7iv, 24-70, nifty fifty"' },
+  { icon: Hash, title: 'Say how many', detail: '"two flashes, batteries x4"' },
 ];
 
 export const DescriptionTips = () => (
   <View>
     <SectionTitle title="Tips" />
-    {TIPS.map(({ category, title, example }) => (
+    {TIPS.map(({ icon, title, detail }) => (
       <ListRow
         key={title}
         title={title}
-        detail={`"${example}"`}
-        leading={<CategoryIcon category={category} />}
+        titleTone="muted"
+        detail={detail}
+        leading={<Icon source={icon} tone="muted" size={24} />}
       />
     ))}
-    <AppText variant="caption" tone="muted" className="py-3">
-      The list is made on your phone, so it works offline.
-    </AppText>
   </View>
 );

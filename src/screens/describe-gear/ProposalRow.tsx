@@ -11,7 +11,7 @@ type Props = { plan: GearPlan; onPress(): void; onRemove(): void };
 function describeReuse({ reusedGear, newGearNames }: GearPlan): string | undefined {
   if (newGearNames.length === 0) return 'Already in your gear';
   if (reusedGear.length > 0) return `${reusedGear.length} in your gear, ${newGearNames.length} new`;
-  return newGearNames.length > 1 ? `Numbered #1 to #${newGearNames.length}` : undefined;
+  return newGearNames.length > 1 ? 'Numbered' : undefined;
 }
 
 export const ProposalRow = ({ plan, onPress, onRemove }: Props) => {

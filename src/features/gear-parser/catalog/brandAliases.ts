@@ -21,5 +21,9 @@ export const BRAND_ALIASES: Record<string, TermList> = {
   FeiyuTech: 'feiyu',
   'K&F Concept': 'k&f',
   'Paul C. Buff': 'paul buff',
+  Sennheiser: 'senny, sennheizer',
+  Lectrosonics: 'lectro',
+  'Kino Flo': 'kino',
+  Dedolight: 'dedo',
   Aputure: 'apurture, apature',
 };

@@ -2,11 +2,12 @@ import type { CategoryCatalog } from './types';
 
 export const DRONES: CategoryCatalog = {
   category: 'drone',
-  brands: `DJI, Autel, Skydio, Parrot, Yuneec, Holy Stone, Potensic, HoverAir, iFlight, GEPRC, BetaFPV, Hubsan,
-    FIMI, Wingtra, senseFly, Antigravity, SwellPro, Ryze, Freefly`,
+  brands: `DJI, Autel, Skydio, Parrot, Yuneec, Holy Stone, Potensic, HoverAir, iFlight, GEPRC, BetaFPV,
+    Hubsan, FIMI, Wingtra, senseFly, Antigravity, SwellPro, Ryze, Freefly, Ruko, Walkera, Flyability, Emax,
+    Flywoo, PowerVision, Bwine, SJRC, Syma, Acecore, Quantum Systems`,
   models: {
     DJI: `mavic, mini #, mini (se|#k), air #, air #s, avata, inspire #, phantom #, matrice, agras, tello,
-      m(30|300|350)t, m(300|350) rtk, m3(e|t)`,
+      m(30|300|350)t, m(300|350) rtk, m3(e|t), p4p, m3p, m(300|350|600), mini pro`,
     Autel: `evo (ii|lite|nano|max), evo #`,
     Parrot: `anafi, bebop`,
     Freefly: `alta (x|#)`,
@@ -14,6 +15,10 @@ export const DRONES: CategoryCatalog = {
     Sony: `airpeak`,
     iFlight: `nazgul, protek`,
     GEPRC: `cinelog`,
+    HoverAir: `hover x#`,
+    senseFly: `ebee`,
+    SwellPro: `splashdrone`,
+    '3DR': `3dr solo`,
   },
   brandedModels: {
     DJI: `mini, air, neo, flip, spark, phantom, inspire, fpv`,
@@ -24,6 +29,7 @@ export const DRONES: CategoryCatalog = {
     GoPro: `karma`,
     Freefly: `astro`,
   },
-  nouns: `drone, camera drone, quadcopter, hexacopter, octocopter, uav, cinewhoop, cinelifter, tiny whoop, fpv quad`,
+  nouns: `drone, camera drone, quadcopter, hexacopter, octocopter, uav, cinewhoop, cinelifter, tiny whoop,
+    fpv quad`,
   weakNouns: `fpv, quad`,
 };

@@ -6,12 +6,13 @@ export const LENSES: CategoryCatalog = {
     Meike, Irix, Lensbaby, Mitakon, Zhongyi, Kamlan, Pergear, Brightin Star, AstrHori, Thypoch, Meyer-Optik,
     Schneider, Rodenstock, Vivitar, Soligor, Cosina, Metabones, Fotodiox, Novoflex, Kipon, Commlite, Megadap,
     Techart, Fringer, Kenko, Opteka, Walimex, Bower, Quantaray, Kiron, Light Lens Lab, SLR Magic, Yashinon,
-    Sandmarc, Steinheil, Spiratone, Komura, Kinoptik`,
+    Sandmarc, Steinheil, Spiratone, Komura, Kinoptik, Bausch & Lomb, Kern, Raynox, Sankor, Isco, Enna,
+    Schacht, Taylor Hobson, Dallmeyer, Wollensak, Sakar, SG-Image, Rockstar, Risespray, Cheecar, Artra Lab`,
   models: {
-    Nikon: `nikkor, noct, plena, ftz, tc-(##), tc-(##)e`,
+    Nikon: `nikkor, noct, plena, ftz, tc-(#|##), tc-(##)e`,
     Canon: `ef-eos (r|m), ef-rf, ef to rf, ts-e, mp-e`,
     Sony: `g master, sel(##|###|####|#####|######), selp(####|#####), sal(##|###|####|#####), la-ea#`,
-    Fujifilm: `fujinon, tcl-x###, wcl-x###`,
+    Fujifilm: `fujinon, tcl, wcl`,
     Olympus: `zuiko, m.zuiko, mc-(14|20)`,
     Pentax: `takumar`,
     Leica: `summicron, summilux, summarit, summaron, summitar, summar, noctilux, elmar, elmarit, telyt,
@@ -29,24 +30,27 @@ export const LENSES: CategoryCatalog = {
     KMZ: `helios, jupiter-(#|##), industar, zenitar, mir-1, tair`,
     'Meyer-Optik': `trioplan, primoplan, orestor`,
     Mitakon: `speedmaster`,
+    Kodak: `aero ektar`,
+    Lensbaby: `(sweet|velvet|edge|twist|sol|burnside) ##`,
     Lomography: `petzval`,
     Laowa: `zero-d, periprobe`,
     Metabones: `speed booster`,
   },
   brandedModels: { Sigma: `art, contemporary`, Panasonic: `vario` },
   nouns: `lens, lense, teleconverter, tele converter, extension tube, macro tube, focal reducer, nifty fifty,
-    nifty 50, plastic fantastic, (mount|lens|ef|rf|pl|ftz) adapter, mount converter, kit zoom, telephoto zoom`,
+    nifty 50, plastic fantastic, (mount|lens|ef|rf|pl|ftz) adapter, mount converter, kit zoom,
+    telephoto zoom`,
   dependentNouns: `adapter, adaptor, extender, converter`,
   weakNouns: `zoom, prime, telephoto, tele, wide angle, ultra wide, ultra wide angle, wide, fisheye, macro,
-    tilt-shift, pancake, superzoom, glass, anamorphic, tc, gm, usm, stm, holy trinity, probe, cron, lux, limited,
-    art, ext, conv`,
+    tilt-shift, pancake, superzoom, glass, anamorphic, tc, gm, usm, stm, holy trinity, probe, cron, lux,
+    limited, art, ext, conv`,
 };
 
 /** Every product of these makers and families is a cinema lens, and so high-value. */
 export const CINEMA_LENSES: CategoryCatalog = {
   category: 'lens',
-  brands: `Cooke, Angénieux, DZOFilm, Panavision, Leitz Cine, Vazen, Blazar, Atlas Lens Co, Tribe7, Ironglass,
-    Dulens, Veydra, Masterbuilt, Gecko-Cam, Xelmus, Chiopt, Great Joy`,
+  brands: `Cooke, Angénieux, DZOFilm, Panavision, Leitz Cine, Vazen, Blazar, Atlas Lens Co, Tribe7,
+    Ironglass, Dulens, Veydra, Masterbuilt, Gecko-Cam, Xelmus, Chiopt, Great Joy`,
   models: {
     Zeiss: `cp.(2|3), cz.2, lwz, compact prime, supreme prime, nano prime, super speed, standard speed`,
     ARRI: `(signature|master|ultra) prime, signature zoom, master anamorphic, alura, ensō`,
@@ -70,8 +74,8 @@ export const CINEMA_LENSES: CategoryCatalog = {
 export const CINEMA_LENS_MARKERS: TermList = `cine, cinema, anamorphic`;
 
 /** A number after one of these is a focal length: "RF 85". */
-export const LENS_MOUNTS: TermList = `rf, rf-s, ef, ef-s, ef-m, fe, fd, xf, xc, gf, xcd, hc, hcd, af, af-s, af-p,
-  af-d, ai-s, da, dfa, smc, pz, dg, md, mft, m43, pl,
+export const LENS_MOUNTS: TermList = `rf, rf-s, ef, ef-s, ef-m, fe, fd, xf, xc, gf, xcd, hc, hcd, af, af-s,
+  af-p, af-d, ai-s, da, dfa, smc, pz, dg, md, mft, m43, pl,
   (e|fe|ef|rf|z|f|l|x|m|a|k|g|pl|mft|fd|lpl|c|ef-s|ef-m|m42|m43) mount`;
 
 /** Focal lengths that people write without "mm" and without an aperture: "the 85". */
