@@ -63,3 +63,5 @@ export const getCategory = (candidate: Candidate | undefined) => candidate?.clas
 
 /** The letters and digits of the whole name. */
 export const getNameKey = ({ tokens }: Candidate): string => tokens.map(({ key }) => key).join('');
+
+export const isBareBrand = ({ tokens }: Candidate): boolean => tokens.every(({ kind }) => kind === 'brand');

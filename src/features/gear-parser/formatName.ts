@@ -1,5 +1,4 @@
 import { LIMITS } from '../../services/api/generated/constants';
-
 import { singularize } from './inflection';
 import { hasTrait, toKey } from './lexicon';
 import { hasKind, type Token } from './token';

@@ -1,7 +1,8 @@
 import { type Candidate, createCandidate, getCategory } from './candidates';
 import { type Classification, classifyAs } from './classifyTokens';
+import { isHeading } from './isHeading';
 import { hasTrait } from './lexicon';
-import { isCircumstance, isHeading, isRemark, sharesTopic } from './proseRoles';
+import { isCircumstance, isRemark, sharesTopic } from './proseRoles';
 import type { Phrase } from './splitPhrases';
 import { isGearToken, type Token } from './token';
 import { isBareFocalLength, isUnknownGear, type ListContext } from './unknownEntries';

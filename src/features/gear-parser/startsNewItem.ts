@@ -7,13 +7,14 @@ function startsWithBrand(nameTokens: readonly Token[], brand: Token, next: Token
   const last = findLastToken(nameTokens, 'model', 'focalLength', 'noun');
   if (!last || !next || !(isGearToken(next) || next.kind === 'mount')) return false;
   // "Camera Canon R6", "Nikkor Nikon 50mm" and "Sigma 35mm Canon EF" each name one item.
-  if (last.kind === 'noun')
-    return (
-      (next.category !== last.category && brand.category !== last.category) ||
-      nameTokens.some((token) => token.brand)
-    );
-  if (last.kind === 'focalLength')
-    return next.kind !== 'mount' && next.category !== 'lens' && !(isNoun(next) && next.category === 'camera');
+  if (last.kind === 'noun') {
+    const isLabel = next.category === last.category || brand.category === last.category;
+    return !isLabel || nameTokens.some((token) => token.brand);
+  }
+  if (last.kind === 'focalLength') {
+    const namesMount = next.kind === 'mount' || (isNoun(next) && next.category === 'camera');
+    return !namesMount && next.category !== 'lens';
+  }
   return last.category !== 'lens' && /\d/.test(last.folded);
 }
 
@@ -47,25 +48,27 @@ function startsWithStandaloneNoun(
   );
 }
 
+/** "R5 for stills R6 for video": a product after a topic is not part of that topic. */
+function followsTopic(nameTokens: readonly Token[], previous: Token): boolean {
+  return (
+    previous.kind === 'topic' && !hasTrait(previous.key, 'collectiveTopic') && !nameTokens.some(isGearToken)
+  );
+}
+
+/** "batteries tripod", "a7iv Mavic 3". A battery code after a camera is still that camera's accessory. */
+function followsOtherCategory(previous: Token, token: Token): boolean {
+  if (!hasKind(token, 'noun', 'model') || previous.category === token.category) return false;
+  if (previous.kind === 'noun') return previous.isPlural === true;
+  const areModels = previous.kind === 'model' && token.kind === 'model';
+  return areModels && previous.brand !== token.brand && token.category !== 'power';
+}
+
 /** Whether `token` starts another item although nothing separates it from `nameTokens`, as in dictated text. */
 export function startsNewItem(nameTokens: readonly Token[], token: Token, next: Token | undefined): boolean {
-  const previous = nameTokens[nameTokens.length - 1];
+  const previous = nameTokens[nameTokens.length - 1]!;
+  if (token.brand && followsTopic(nameTokens, previous)) return true;
   if (token.kind === 'brand') return startsWithBrand(nameTokens, token, next);
   if (token.kind === 'focalLength') return startsWithFocalLength(nameTokens);
   if (token.kind === 'mount') return next?.kind === 'focalLength' && startsWithFocalLength(nameTokens);
-  if (startsWithStandaloneNoun(nameTokens, token, next)) return true;
-  if (
-    !hasKind(token, 'noun', 'model') ||
-    previous?.category === undefined ||
-    previous.category === token.category
-  )
-    return false;
-  // A plural cannot describe the next noun: "batteries tripod".
-  if (previous.kind === 'noun') return previous.isPlural === true;
-  return (
-    previous.kind === 'model' &&
-    token.kind === 'model' &&
-    previous.brand !== token.brand &&
-    token.category !== 'power'
-  );
+  return startsWithStandaloneNoun(nameTokens, token, next) || followsOtherCategory(previous, token);
 }

@@ -13,7 +13,6 @@ const SYMBOL_KINDS: Record<string, TokenKind> = {
   '/': 'comma',
   '|': 'comma',
   '+': 'conjunction',
-
   '.': 'period',
   '!': 'period',
   '?': 'period',
@@ -95,8 +94,10 @@ function findMatch(lexicon: Lexicon, words: AnalyzedWord[], index: number, brand
 function createToken(words: AnalyzedWord[], index: number, match: TermMatch | undefined): Token {
   const word = words[index]!;
   let { text, folded } = word;
-  if (!match)
-    return { kind: getUnmatchedKind(word), text, folded, key: word.atoms.map((atom) => atom.text).join('') };
+  if (!match) {
+    const key = word.atoms.map((atom) => atom.text).join('');
+    return { kind: getUnmatchedKind(word), text, folded, key };
+  }
   for (let offset = 1; offset < match.wordCount; offset++) {
     text += ` ${words[index + offset]!.text}`;
     folded += ` ${words[index + offset]!.folded}`;

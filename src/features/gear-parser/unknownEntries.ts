@@ -27,6 +27,7 @@ function looksLikeListEntry({ tokens, opener, closer }: Candidate): boolean {
     lastToken !== undefined &&
     tokens.length <= MAX_UNKNOWN_WORDS &&
     lastToken.kind !== 'topic' &&
+    !tokens.some(({ kind, isPlural }) => kind === 'topic' && isPlural) &&
     !NON_NOUN.test(lastToken.folded) &&
     tokens.some(({ kind, folded }) => kind === 'unknown' && (folded.length > 2 || /\d/.test(folded))) &&
     (!opener || ENTRY_OPENERS.includes(opener.kind)) &&

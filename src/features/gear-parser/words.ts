@@ -10,17 +10,18 @@ const LETTER_OR_DIGIT = '[a-z0-9\\u00c0-\\u1fff\\u3040-\\ud7a3]';
 /** Punctuation that stays inside a word. A slash does so only in an aperture or a fraction, not in "R5/R6". */
 const CONNECTORS = [
   "[-']",
-  '\\.(?=\\d)',
-  '(?<=\\b[a-z])[.&]',
-  '(?<=\\bb)\\+(?=w\\b)',
-  '/(?=[a-z](?![\\w-]| ?\\d| [a-z]))',
-  '/(?=[im]\\b(?!-))',
-  '(?<=\\d):(?=\\d)',
-  '(?<=(?:\\b|\\d|mm)[ft])/(?=\\d)',
-  '(?<=\\d|mm)/(?=f?\\d(?![\\dd]| ?x| [a-z]{3}))',
-  '(?<=(?:^|[^\\w./])\\d(?:\\.\\d\\d?)?)/(?=\\d)',
+  '\\.(?=\\d)', // 1.4
+  '(?<=\\b[a-z])[.&]', // M.Zuiko, K&F
+  '(?<=\\bb)\\+(?=w\\b)', // B+W
+  '/(?=[a-z](?![\\w-]| ?\\d| [a-z]))', // 500C/M
+  '/(?=[im]\\b(?!-))', // S4/i 32mm
+  '(?<=\\d):(?=\\d)', // 1:2.8
+  '(?<=(?:\\b|\\d|mm)[ft])/(?=\\d)', // f/2.8
+  '(?<=\\d|mm)/(?=f?\\d(?![\\dd]| ?x| [a-z]{3}))', // 50/1.4
+  '(?<=(?:^|[^\\w./])\\d(?:\\.\\d\\d?)?)/(?=\\d)', // 2/35
 ].join('|');
 
+/** A word can end in an inch or foot mark (7"), or in the star of a lens name (T*, DA*). */
 const WORD_OR_SYMBOL = new RegExp(
   `${LETTER_OR_DIGIT}+(?:(?:${CONNECTORS})${LETTER_OR_DIGIT}+)*(?:(?<=\\d)["']|(?<=\\b(?:t|[df]?a|dfa|f))\\*)?|\\n|[^\\s"'\\ufe0f]`,
   'gi',
@@ -36,26 +37,26 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/α/g, 'a'],
   [/ƒ/g, 'f'],
   [/[®™\u0300-\u036f\u200b-\u200d]/g, ''],
-  [/\bf ?= ?(?=\d)|\*(?=ist\b)/gi, ''],
-  [/ ?\| ?(?=(?:art|contemporary|sports?|[acs])(?![\w-]))/gi, ' '],
-  [/[([](if|[dg]|typ \d{3})[)\]]/gi, '$1'],
-  [/\b(asph|mk|approx|vs)\./gi, '$1 '],
+  [/\bf ?= ?(?=\d)|\*(?=ist\b)/gi, ''], // f=58mm, *ist
+  [/ ?\| ?(?=(?:art|contemporary|sports?)\b|[acs](?:$|[,\n]))/gi, ' '], // DG DN | Art
+  [/[([](if|[dg]|typ \d{3})[)\]]/gi, '$1'], // (IF), (Typ 240)
+  [/\b(asph|mk|approx|vs)\./gi, '$1 '], // ASPH. FLE
   [/\b(?:e\.g|i\.e)\./gi, ':'],
   [/\bw\/o\b/gi, 'without '],
   [/\bw\//gi, 'with '],
-  [/(?<=\D|[a-zA-Z]\d{1,4}) w\.? /g, ' with '],
-  [/(^|\n) {0,8}\d\d?[.)](?!\d)/g, '$1•'],
-  [/ \d\d?\)(?<!\([^)]{0,40}\)) /g, ' • '],
-  [/(\d) (mm)\b/gi, '$1$2'],
-  [/\b(\d\d)(?:mm)?(?: - | to |mm-)(\d{2,3})(?=mm| f| \d\.\d)/gi, '$1-$2'],
-  [/\b(f) ?\/ ?(\d)/gi, '$1/$2'],
-  [/\b(f) (\d\.\d)/gi, '$1/$2'],
-  [/(\bf\/?\d|mm \d|\b1:\d),(\d)\b/gi, '$1.$2'],
-  [/\b(\d),(\d\/\d)/g, '$1.$2'],
-  [/\b(1\.[47]|2(?:\.0)?)x?(tc)\b/gi, '$1x $2'],
-  [/\b(\d\d?)(aaa?|[a-z]{4,12}s)\b/gi, '$1 $2'],
-  [/(\d),(000)/g, '$1$2'],
-  [/\*(\d\d?)(?=$|[\n,])/g, ' x$1'],
+  [/(?<=\D|[a-zA-Z]\d{1,4}) w\.? /g, ' with '], // R6 w 24-70
+  [/(^|\n) {0,8}\d\d?[.)](?!\d)/g, '$1•'], // "1." at the start of a line
+  [/ \d\d?\)(?<!\([^)]{0,40}\)) /g, ' • '], // "2)" within a line
+  [/(\d) (mm)\b/gi, '$1$2'], // 50 mm
+  [/\b(\d\d)(?:mm)?(?: - | to |mm-)(\d{2,3})(?=mm| f| \d\.\d)/gi, '$1-$2'], // 24 to 70mm
+  [/\b(f) ?\/ ?(\d)/gi, '$1/$2'], // f / 4
+  [/\b(f) (\d\.\d)/gi, '$1/$2'], // f 1.8
+  [/(\bf\/?\d|mm \d|\b1:\d),(\d)\b/gi, '$1.$2'], // f1,8
+  [/\b(\d),(\d\/\d)/g, '$1.$2'], // 2,8/35
+  [/\b(1\.[47]|2(?:\.0)?)x?(tc)\b/gi, '$1x $2'], // 1.4TC
+  [/\b(\d\d?)(aaa?|[a-z]{4,12}s)\b/gi, '$1 $2'], // 4batteries
+  [/(\d),(000)/g, '$1$2'], // 20,000
+  [/\*(\d\d?)(?=$|[\n,])/g, ' x$1'], // batteries*4
 ];
 
 export function foldText(text: string): string {

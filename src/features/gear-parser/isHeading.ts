@@ -1,0 +1,58 @@
+import { type Candidate, getCategory, getNameKey, isBareBrand } from './candidates';
+import { hasTrait } from './lexicon';
+import { hasKind } from './token';
+
+const isModelOf = (heading: Candidate, example: Candidate) =>
+  example.isSpecific && getCategory(example) === getCategory(heading);
+
+/** "I moved from Canon to a Z8", "ARRI/Zeiss Master Prime" */
+function isBrandMention({ opener, closer, hasDeterminer }: Candidate, next: Candidate): boolean {
+  const isInProse = hasKind(opener, 'purpose', 'preposition', 'activityVerb') && !hasDeterminer;
+  const isSecondMaker =
+    closer?.text === '/' && getCategory(next) === 'lens' && next.tokens[0]?.brand !== undefined;
+  return next.isSpecific && (isInProse || isSecondMaker);
+}
+
+/** "Lenses" above a list is a heading. "Drone" above "- 3 batteries" is an item. */
+function isHeadingLine(candidate: Candidate, next: Candidate): boolean {
+  if (candidate.opener?.kind === 'bullet' || candidate.quantity !== undefined) return false;
+  const isLabel = isBareBrand(candidate) || hasTrait(getNameKey(candidate), 'categoryLabel');
+  if (next.opener?.kind !== 'bullet') return isLabel && isModelOf(candidate, next);
+  const namesGroup = candidate.tokens.some((token) => token.isPlural || hasKind(token, 'modifier', 'brand'));
+  return namesGroup || getCategory(next) === getCategory(candidate);
+}
+
+/** "two cameras, an R5 and an R6" */
+function countsFollowingModels(candidate: Candidate, following: readonly Candidate[]): boolean {
+  const { quantity = 1 } = candidate;
+  const examples = following.slice(0, quantity);
+  return quantity > 1 && examples.length === quantity && examples.every((next) => isModelOf(candidate, next));
+}
+
+/** Whether the phrase only announces the items after it: "Lenses: ...", "two bodies (R5 and R6)". */
+export function isHeading(candidate: Candidate, following: readonly Candidate[]): boolean {
+  const { closer, quantity, hasDeterminer } = candidate;
+  const [next] = following;
+  if (!next || !closer) return false;
+  if (candidate.isSpecific && !isBareBrand(candidate)) return false;
+  if (hasTrait(closer.key, 'containment')) return true;
+  if (candidate.isSpecific && isBrandMention(candidate, next)) return true;
+
+  const isAdjacent = next.opener === closer;
+  switch (closer.kind) {
+    case 'colon':
+      // "Batteries: 4" has its quantity after the colon, and announces nothing.
+      return quantity === undefined || hasDeterminer;
+    case 'newline':
+      return isHeadingLine(candidate, next);
+    case 'copula':
+      return isAdjacent && next.isSpecific;
+    case 'dash':
+    case 'open':
+      return isAdjacent && getCategory(next) === getCategory(candidate);
+    case 'comma':
+      return isAdjacent && countsFollowingModels(candidate, following);
+    default:
+      return false;
+  }
+}
