@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../navigation/routes';
 const SECTIONS = [
   {
     title: 'In your account',
-    text: "Your email, an account id, and the gear, kits, shoots, notes, flags and verification photos that you add. They are linked to your account and kept on Kitcall's server, so that your devices stay in step.",
+    text: "Your email, an account id, and the gear, kits, shoots, notes, flags and verification photos that you add. They are linked to your account and kept on Kitcall's server, so that your devices stay in step. A photo that you replace or delete stays on the server for 30 days.",
   },
   {
     title: 'Codes and passwords',
@@ -28,7 +28,7 @@ const SECTIONS = [
   },
   {
     title: 'Export and delete',
-    text: 'Deleting removes your records and photos, and ends the Google and Apple connections. The server keeps only a hash of each sign-in, linked to no one, to tell your other devices to erase their copy.',
+    text: 'Deleting your account removes your records and all photos at once, and ends the Google and Apple connections. The server keeps only a hash of each sign-in, linked to no one, to tell your other devices to erase their copy.',
   },
 ];
 
