@@ -52,8 +52,9 @@ export class RecordSet {
     }
   }
 
-  listUncommitted(): StoredRecord[] {
-    return [...this.uncommittedRecords.values()];
+  /** The changes of the running action. */
+  listUncommitted(): RecordRevision[] {
+    return [...this.uncommittedRecords].map(([key, after]) => ({ before: this.getCommitted(key), after }));
   }
 
   listRevisions(): RecordRevision[] {
@@ -61,7 +62,11 @@ export class RecordSet {
   }
 
   private getByKey(key: string): StoredRecord | undefined {
-    return this.uncommittedRecords.get(key) ?? this.changedRecords.get(key) ?? this.loadedRecords.get(key);
+    return this.uncommittedRecords.get(key) ?? this.getCommitted(key);
+  }
+
+  private getCommitted(key: string): StoredRecord | undefined {
+    return this.changedRecords.get(key) ?? this.loadedRecords.get(key);
   }
 
   private insert(records: Map<string, StoredRecord>, record: StoredRecord): void {

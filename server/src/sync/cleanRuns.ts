@@ -13,8 +13,10 @@ function isCleanRun(shoot: LiveRecord, items: LiveRecord[]): boolean {
 /** Recomputes `isCleanRun` for each done shoot that the current write changed, itself or through an item. */
 export function updateCleanRuns(records: RecordSet): void {
   const shootIds = new Set<string>();
-  for (const record of records.listUncommitted()) {
-    if (record.deleted) continue;
+  for (const { before, after } of records.listUncommitted()) {
+    // One write can unpack and delete an item, and its tombstone no longer names the shoot.
+    const record = after.deleted ? before : after;
+    if (!record || record.deleted) continue;
     if (record.entity === 'shoot') shootIds.add(record.id);
     if (record.entity === 'shootItem') shootIds.add(record.fields.shootId as string);
   }

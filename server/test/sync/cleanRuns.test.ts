@@ -53,6 +53,15 @@ it.each([
   expect(await getCleanRunState(account)).toEqual({ count: 0, isCleanRun: false });
 });
 
+it('takes a clean run back when one late write unpacks and removes its only item', async () => {
+  const account = await createWrappedAccount();
+  await account.push(buildWrite(3, finish));
+
+  await account.push(buildWrite(2, buildUpdate(item, { packed: false }), buildDelete(item)));
+
+  expect(await getCleanRunState(account)).toEqual({ count: 0, isCleanRun: false });
+});
+
 it('counts a done shoot when its flag is replaced by a later return', async () => {
   const account = await createWrappedAccount();
   await account.push(buildWrite(2, buildUpdate(item, { wrapResult: 'missing' }), finish));
