@@ -53,15 +53,6 @@ export const SyncDetailsScreen = () => {
           title={label}
           message={EXPLANATIONS[condition]}
         />
-        <View>
-          <FactRow
-            label="Last synced"
-            value={lastSyncedAt === null ? 'Not yet' : formatMoment(new Date(lastSyncedAt))}
-          />
-          <FactRow label="Changes waiting" value={String(queuedCount)} />
-          <FactRow label="Photos waiting" value={String(photoCount)} />
-          {progressLabel !== null && <FactRow label="Now" value={progressLabel} />}
-        </View>
         {rejectedWrites.length > 0 && (
           <View>
             <SectionTitle title="Not saved" count={rejectedWrites.length} />
@@ -74,6 +65,15 @@ export const SyncDetailsScreen = () => {
             ))}
           </View>
         )}
+        <View>
+          <FactRow
+            label="Last synced"
+            value={lastSyncedAt === null ? 'Not yet' : formatMoment(new Date(lastSyncedAt))}
+          />
+          <FactRow label="Changes waiting" value={String(queuedCount)} />
+          <FactRow label="Photos waiting" value={String(photoCount)} />
+          {progressLabel !== null && <FactRow label="Now" value={progressLabel} />}
+        </View>
       </ScrollContent>
     </Screen>
   );

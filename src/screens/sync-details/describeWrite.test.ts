@@ -10,7 +10,9 @@ const { records } = buildRecords(gear, shoot, item);
 it.each([
   ['Adding Drone', buildGear({ name: 'Drone' })],
   ['Changing Roof survey', updateRecord('shoot', shoot.id, { lockboxCode: '4071' })],
-  ['Changing Tripod', updateRecord('shootItem', item.id, { packed: true })],
+  ['Packing Tripod', updateRecord('shootItem', item.id, { packedCount: 1 })],
+  ['Unpacking Tripod', updateRecord('shootItem', item.id, { packedCount: 0 })],
+  ['Wrapping Tripod', updateRecord('shootItem', item.id, { wrapResult: 'returned' })],
   ['Deleting a kit', deleteRecord('kit', 'unknown')],
 ])('describes a write as "%s"', (expectedText, change) => {
   expect(describeWrite(records, { id: 'write', updatedAt: '', changes: [change] })).toBe(expectedText);

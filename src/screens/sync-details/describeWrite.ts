@@ -12,6 +12,15 @@ const ENTITY_NOUNS: Record<EntityName, string> = {
 
 const OPERATION_VERBS = { create: 'Adding', update: 'Changing', delete: 'Deleting' };
 
+function getVerb(change: RecordChange): string {
+  if (change.entity === 'shootItem' && change.operation === 'update') {
+    if (change.fields.packedCount !== undefined)
+      return change.fields.packedCount > 0 ? 'Packing' : 'Unpacking';
+    if (change.fields.wrapResult !== undefined) return 'Wrapping';
+  }
+  return OPERATION_VERBS[change.operation];
+}
+
 function findName(records: RecordReader, change: RecordChange): string | undefined {
   const fields: { name?: string; title?: string; nameSnapshot?: string; id: string } = {
     id: change.id,
@@ -24,5 +33,5 @@ function findName(records: RecordReader, change: RecordChange): string | undefin
 /** Names a write by its first change, in the user's words: "Adding Tripod". */
 export function describeWrite(records: RecordReader, { changes: [change] }: SyncWrite): string {
   if (!change) return 'A change';
-  return `${OPERATION_VERBS[change.operation]} ${findName(records, change) ?? ENTITY_NOUNS[change.entity]}`;
+  return `${getVerb(change)} ${findName(records, change) ?? ENTITY_NOUNS[change.entity]}`;
 }
