@@ -99,9 +99,8 @@ export class Oracle {
 
   private recordUpdate(history: History, update: Assignment) {
     if (history.creates.length === 0) return;
-    const isBeforeRestore =
-      history.deletedAt > -Infinity && update.time < Math.min(...listTimes(history.creates));
-    if (!isBeforeRestore) history.updates.push(update);
+    // A create sets every field, so an earlier update loses. This also covers updates from before a restore.
+    if (update.time >= Math.min(...listTimes(history.creates))) history.updates.push(update);
   }
 
   private recordDelete(history: History, time: number) {

@@ -34,10 +34,11 @@ export class ShootStateWatcher {
   }
 }
 
-/** A flag outlives its item, so an item that was removed and added again can have an older flag. */
+/** A flag outlives its item, so a restored item or shoot can have an older flag. */
 export function assertFlagsAgreeWithWrapResults(records: RecordReader, oracle: Oracle) {
   for (const item of records.list('shoot').flatMap((shoot) => listShootItems(records, shoot.id))) {
-    if (oracle.wasDeleted('shootItem', item.id) || !records.get('gearItem', item.gearId)) continue;
+    const isRestored = oracle.wasDeleted('shootItem', item.id) || oracle.wasDeleted('shoot', item.shootId);
+    if (isRestored || !records.get('gearItem', item.gearId)) continue;
     const flag = records.get('flagEvent', getWrapFlagId(item.id));
     const isFlagged = item.wrapResult === 'missing' || item.wrapResult === 'damaged';
     assert.deepEqual(

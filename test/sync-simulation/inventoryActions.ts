@@ -6,6 +6,7 @@ import { dismissEssentialsHint } from '../../src/features/kits/essentials';
 import { createKit, deleteKit, getKitDraft, updateKit } from '../../src/features/kits/kitChanges';
 import { getKitCopyDraft, getKitDraftFromShoot } from '../../src/features/kits/kitCopies';
 import { initializeCurrency, setCurrency } from '../../src/features/settings/currencySetting';
+import { setGearSerial } from '../../src/features/verify/verifyChanges';
 import { type Action, chooseFlag, chooseId, editLines } from './actionSupport';
 
 const CURRENCIES = ['USD', 'EUR', 'GBP'];
@@ -28,6 +29,10 @@ export const INVENTORY_ACTIONS: Record<string, Action> = {
     ]);
     commit(updateGear(records, id, fields, { ...fields, ...edit }));
   },
+  setGearSerial: (context) =>
+    context.commit(
+      setGearSerial(context.records, chooseId(context, 'gearItem'), context.chooser.chooseText('Serial')),
+    ),
   deleteGear: (context) => context.commit(deleteGear(chooseId(context, 'gearItem'))),
   flagGear: (context) =>
     context.commit(

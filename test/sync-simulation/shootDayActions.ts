@@ -9,6 +9,7 @@ import {
 import { listSwapCandidates, swapItem } from '../../src/features/readiness/readiness';
 import type { ShootItem, ShootState } from '../../src/features/records/types';
 import { listShootItems } from '../../src/features/shoots/shootState';
+import { packMatchedGear } from '../../src/features/verify/verifyChanges';
 import {
   finishWrap,
   flagAtWrap,
@@ -18,7 +19,14 @@ import {
   startWrap,
 } from '../../src/features/wrap/wrapChanges';
 import { listPendingItems, listWrappedItems } from '../../src/features/wrap/wrapProgress';
-import { type Action, type ActionContext, chooseFlag, chooseShootId, chooseTimes } from './actionSupport';
+import {
+  type Action,
+  type ActionContext,
+  chooseFlag,
+  chooseId,
+  chooseShootId,
+  chooseTimes,
+} from './actionSupport';
 
 const OPEN_STATES: ShootState[] = ['planned', 'packing', 'on_site', 'wrapping'];
 
@@ -48,6 +56,10 @@ export const SHOOT_DAY_ACTIONS: Record<string, Action> = {
     packWithVerification(context, item, context.chooser.chooseCount(item.quantity));
   },
   unpackItem: (context) => context.commit(unpackItem(context.records, chooseOpenItem(context).id)),
+  packMatchedGear(context) {
+    const [shootId, gearId] = [chooseShootId(context, OPEN_STATES), chooseId(context, 'gearItem')];
+    context.commit(packMatchedGear(context.records, shootId, gearId, `${randomUUID()}.jpg`));
+  },
   swapItem(context) {
     const { records, commit, chooser } = context;
     const item = chooseOpenItem(context);
