@@ -43,7 +43,7 @@ export const ColumnMappingFields = ({ table, options: { mapping, hasHeader }, on
               key={field}
               role="button"
               aria-label={`${FIELD_LABELS[field]} column: ${title ?? 'None'}`}
-              className={`min-h-12 min-w-0 grow basis-[40%] justify-center border-2 border-outline px-2 py-0.5 active:opacity-60 ${title ? 'bg-surface' : 'border-dashed'}`}
+              className={`min-h-12 min-w-0 grow basis-[40%] justify-center border-2 border-outline px-2 py-0.5 active:opacity-60 ${title ? 'bg-surface' : ''}`}
               onPress={() => setOpenField(field)}
             >
               <AppText variant="caption" tone="muted">

@@ -81,7 +81,7 @@ export const ImportPreview = ({ fileName, table, onChooseFile }: Props) => {
               {fileName}
             </AppText>
             {plan && (
-              <AppText tone={plan.problemRows.length > 0 ? 'warning' : 'muted'}>
+              <AppText variant="caption" tone={plan.problemRows.length > 0 ? 'warning' : 'muted'}>
                 {summarizePlan(plan)}
               </AppText>
             )}
