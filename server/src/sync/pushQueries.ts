@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { users } from '../auth/tables.js';
+import type { Queryable } from '../database/database.js';
 import { definePreparedQuery } from '../database/definePreparedQuery.js';
 import { hasOwnerAndAnyId } from './recordRows.js';
 import { appliedWrites } from './tables.js';
@@ -11,10 +12,10 @@ const isOwner = eq(users.id, sql.placeholder('ownerId'));
  * recorded before: a conflict also sees the push that committed while this one waited for the lock.
  */
 export const lockUserAndClaimWrites = definePreparedQuery('lock_user_and_claim_writes', (database) => {
-  const { id, lastSyncedAt, cleanRunCount } = users;
+  const { id, lastSyncedAt } = users;
   const user = database
     .$with('locked_user')
-    .as(database.select({ id, lastSyncedAt, cleanRunCount }).from(users).where(isOwner).for('no key update'));
+    .as(database.select({ id, lastSyncedAt }).from(users).where(isOwner).for('no key update'));
   const claims = database.$with('claims').as(
     database
       .insert(appliedWrites)
@@ -26,7 +27,6 @@ export const lockUserAndClaimWrites = definePreparedQuery('lock_user_and_claim_w
     .with(user, claims)
     .select({
       lastSyncedAt: user.lastSyncedAt,
-      cleanRunCount: user.cleanRunCount,
       claimedIds: sql<string[]>`to_json(array(select id from ${claims}))`,
     })
     .from(user);
@@ -37,12 +37,20 @@ export const releaseWriteIds = definePreparedQuery('release_write_ids', (databas
   database.delete(appliedWrites).where(hasOwnerAndAnyId(appliedWrites, appliedWrites.id)),
 );
 
-export const updateSyncState = definePreparedQuery('update_sync_state', (database) =>
+/** A `with` clause that sets the user's cursor to `lastSyncedAt`, in the statement that stores records. */
+export const withCursorUpdate = (database: Queryable) =>
+  database.with(
+    database.$with('cursor_update').as(
+      database
+        .update(users)
+        .set({ lastSyncedAt: sql`${sql.placeholder('lastSyncedAt')}` })
+        .where(isOwner),
+    ),
+  );
+
+export const updateCleanRunCount = definePreparedQuery('update_clean_run_count', (database) =>
   database
     .update(users)
-    .set({
-      lastSyncedAt: sql`${sql.placeholder('lastSyncedAt')}`,
-      cleanRunCount: sql`${sql.placeholder('cleanRunCount')}`,
-    })
+    .set({ cleanRunCount: sql`${users.cleanRunCount} + ${sql.placeholder('delta')}` })
     .where(isOwner),
 );

@@ -6,7 +6,7 @@ import { LIMITS } from '../limits.js';
 import { applyChange } from './applyChange.js';
 import { updateCleanRuns } from './cleanRuns.js';
 import { loadRecords } from './loadRecords.js';
-import { lockUserAndClaimWrites, releaseWriteIds, updateSyncState } from './pushQueries.js';
+import { lockUserAndClaimWrites, releaseWriteIds, updateCleanRunCount } from './pushQueries.js';
 import { type StoredRecord, WriteRejection } from './records.js';
 import type { RecordRevision, RecordSet } from './RecordSet.js';
 import { runSyncTransaction } from './runSyncTransaction.js';
@@ -91,15 +91,9 @@ export function pushWrites(
     if (unappliedIds.size > 0) await releaseWriteIds(transaction, { ownerId, ids: [...unappliedIds] });
 
     const revisions = records.listRevisions();
-    if (revisions.length > 0) {
-      const firstSyncedAt = Math.max(serverTime, user.lastSyncedAt + 1);
-      await saveRecords(scope, revisions, firstSyncedAt);
-      await updateSyncState(transaction, {
-        ownerId,
-        lastSyncedAt: firstSyncedAt + revisions.length - 1,
-        cleanRunCount: user.cleanRunCount + records.cleanRunDelta,
-      });
-    }
+    await saveRecords(scope, revisions, Math.max(serverTime, user.lastSyncedAt + 1));
+    const delta = records.cleanRunDelta;
+    if (delta !== 0) await updateCleanRunCount(transaction, { ownerId, delta });
     return { results, releasedPhotoPaths: listReleasedPhotoPaths(revisions) };
   });
 }

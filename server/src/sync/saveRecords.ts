@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { definePreparedQuery } from '../database/definePreparedQuery.js';
 import { ENTITY_NAMES } from './enums.js';
+import { withCursorUpdate } from './pushQueries.js';
 import {
   convertLockboxCode,
   ENTITY_TABLES,
@@ -22,15 +23,15 @@ function defineUpsert(table: PgTable, keyColumns: PgColumn[]) {
     sql`excluded.${sql.identifier(column.name)}`,
   ]);
   const upsert = definePreparedQuery(`upsert_${getTableName(table)}`, (database) =>
-    database
+    withCursorUpdate(database)
       .insert(table)
       .select(
         sql`select * from json_to_recordset(${sql.placeholder('rows')}) as source (${sql.raw(definitions)})`,
       )
       .onConflictDoUpdate({ target: keyColumns, set: Object.fromEntries(assignments) }),
   );
-  return async ({ transaction }: RecordScope, rows: object[]) => {
-    if (rows.length > 0) await upsert(transaction, { rows: JSON.stringify(rows) });
+  return async ({ transaction, ownerId }: RecordScope, rows: object[], lastSyncedAt: number) => {
+    if (rows.length > 0) await upsert(transaction, { ownerId, lastSyncedAt, rows: JSON.stringify(rows) });
   };
 }
 
@@ -61,7 +62,7 @@ function toRow(scope: RecordScope, record: StoredRecord, syncedAt: number): obje
   return { ownerId, syncedAt, ...metadata, ...convertLockboxCode(scope, record, 'encrypt') };
 }
 
-/** Stores `revisions` with consecutive `synced_at` values that start at `firstSyncedAt`. */
+/** Stores `revisions` with consecutive `synced_at` values from `firstSyncedAt`, and moves the user's cursor to the last. */
 export async function saveRecords(
   scope: RecordScope,
   revisions: RecordRevision[],
@@ -69,6 +70,7 @@ export async function saveRecords(
 ): Promise<void> {
   const { transaction, ownerId } = scope;
   const tombstoneRows: object[] = [];
+  const lastSyncedAt = firstSyncedAt + revisions.length - 1;
   let syncedAt = firstSyncedAt;
 
   for (const entity of ENTITY_NAMES) {
@@ -85,9 +87,9 @@ export async function saveRecords(
     }
 
     const { upsertRows, deleteRows } = ENTITY_QUERIES[entity];
-    await upsertRows(scope, liveRows);
+    await upsertRows(scope, liveRows, lastSyncedAt);
     if (deletedIds.length > 0) await deleteRows(transaction, { ownerId, ids: deletedIds });
     if (restoredIds.length > 0) await deleteTombstones(transaction, { ownerId, entity, ids: restoredIds });
   }
-  await upsertTombstones(scope, tombstoneRows);
+  await upsertTombstones(scope, tombstoneRows, lastSyncedAt);
 }
