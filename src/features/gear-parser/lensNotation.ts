@@ -9,13 +9,16 @@ const FOCAL_LENGTH_WITH_SERIES =
 const EXPLICIT_APERTURE = /^(?:f\/\d|[ft]\/?\d\.\d|1:\d\.\d)/;
 const APERTURE = /^(?:(?:[ft]\/?|1:)\d{1,2}(?:\.\d\d?)?|\d\.\d\d?)(?:-\d(?:\.\d)?)?(?:[dglse]|gm)?$/;
 const T_STOP = /(?:^|mm)t\/?\d(?:\.\d|$)/;
+export const MIN_FOCAL_LENGTH = 7;
 const MIN_ZOOM_RATIO = 1.2;
 const MAX_ZOOM_RATIO = 25;
 
 function isZoomRange(word: string): boolean {
-  const [, shortest, longest] = ZOOM_RANGE.exec(word) ?? [];
-  const ratio = Number(longest) / Number(shortest);
-  return Number(shortest) >= 7 && ratio >= MIN_ZOOM_RATIO && ratio <= MAX_ZOOM_RATIO;
+  const match = ZOOM_RANGE.exec(word);
+  if (!match) return false;
+  const shortest = Number(match[1]);
+  const ratio = Number(match[2]) / shortest;
+  return shortest >= MIN_FOCAL_LENGTH && ratio >= MIN_ZOOM_RATIO && ratio <= MAX_ZOOM_RATIO;
 }
 
 export const isAperture = (word: string): boolean => APERTURE.test(word);

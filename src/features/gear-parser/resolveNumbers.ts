@@ -1,5 +1,5 @@
 import { LIMITS } from '../../services/api/generated/constants';
-import { isCommonFocalLength } from './lensNotation';
+import { isCommonFocalLength, MIN_FOCAL_LENGTH } from './lensNotation';
 import { hasTrait } from './lexicon';
 import { changeKind, hasKind, isNameToken, isNoun, type Token } from './token';
 
@@ -14,7 +14,7 @@ export type TokenContext = {
 
 const MULTIPLIER = /^(?:x(\d{1,3})|(\d{1,3})(?:x|pcs|pc|-?pack|pk))$/;
 const TELECONVERTER_FACTOR = /^1\.[47]x(?:ii|iii)?$/;
-const MIN_FOCAL_LENGTH = 8;
+
 const MAX_NAME_LOOKAHEAD = 5;
 
 /** Larger numbers are model numbers or sizes: "120 film rolls", "360 cameras". */

@@ -2,7 +2,7 @@ import { EDITABLE_SHORT_WORDS } from './catalog/traits';
 import { pluralize } from './inflection';
 
 export type SpellingIndex = {
-  /** The catalog's words by first letter and length. People rarely mistype the first letter. */
+  /** The catalog's words by each of `getBucketKeys` followed by their length. */
   buckets: Map<string, string[]>;
   /** The catalog's words with doubled letters collapsed, so that "baterry" finds "battery". */
   wordsByCollapsedForm: Map<string, string>;
@@ -14,7 +14,11 @@ const WORD = /[a-z]{4,}/g;
 /** Shorter words are one edit away from too many ordinary words ("flask", "drove"), so only a swap counts. */
 const MIN_EDITABLE_LENGTH = 6;
 
-const getBucketKey = (word: string, length: number) => word.charAt(0) + length;
+/** People rarely mistype the first letter, and one edit leaves either the second or the last letter intact. */
+const getBucketKeys = (word: string) => [
+  word.slice(0, 2),
+  `${word.charAt(0)}-${word.charAt(word.length - 1)}`,
+];
 const collapseDoubledLetters = (word: string) => word.replace(/(.)\1/g, '$1');
 
 /** Corrections lead to the words of `targetText`. The words of `otherText` are never corrected. */
@@ -23,10 +27,11 @@ export function createSpellingIndex(targetText: string, otherText: string): Spel
   const buckets = new Map<string, string[]>();
   const wordsByCollapsedForm = new Map<string, string>();
   for (const word of targetWords) {
-    const key = getBucketKey(word, word.length);
-    const bucket = buckets.get(key);
-    if (bucket) bucket.push(word);
-    else buckets.set(key, [word]);
+    for (const letters of getBucketKeys(word)) {
+      const bucket = buckets.get(letters + word.length);
+      if (bucket) bucket.push(word);
+      else buckets.set(letters + word.length, [word]);
+    }
     if (word.length > 4) wordsByCollapsedForm.set(collapseDoubledLetters(word), word);
   }
   return {
@@ -50,8 +55,11 @@ function isTypoOf(typed: string, word: string): boolean {
 function findCorrection(index: SpellingIndex, typed: string): string | undefined {
   if (index.correctWords.has(typed)) return typed;
   let correction = index.wordsByCollapsedForm.get(collapseDoubledLetters(typed));
+  const bucketKeys = getBucketKeys(typed);
   for (const length of [typed.length, typed.length + 1, typed.length - 1]) {
-    correction ??= index.buckets.get(getBucketKey(typed, length))?.find((word) => isTypoOf(typed, word));
+    for (const letters of bucketKeys) {
+      correction ??= index.buckets.get(letters + length)?.find((word) => isTypoOf(typed, word));
+    }
   }
   return correction;
 }

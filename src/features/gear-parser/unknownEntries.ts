@@ -62,7 +62,8 @@ export function isUnknownGear(candidate: Candidate, context: ListContext): boole
 /** Whether a number among gear is a lens: "the 85", "two 50s", "70 200". */
 export function isBareFocalLength({ tokens, opener }: Candidate, context: ListContext): boolean {
   const [first, ...suffixes] = tokens;
-  const isSpacedRange = isFocalLength(`${first?.key}-${suffixes[0]?.key}`, '');
+  const isSpacedRange =
+    suffixes[0]?.kind === 'number' && isFocalLength(`${first?.key}-${suffixes[0].key}`, '');
   return (
     first !== undefined &&
     (isCommonFocalLength(first.key.replace(/(?:[spv]|dx)$/, '')) || isSpacedRange) &&
