@@ -1,16 +1,22 @@
 import { type Candidate, getCategory, getNameKey, isBareBrand } from './candidates';
 import { hasTrait } from './lexicon';
-import { hasKind } from './token';
+import { hasKind, isNoun } from './token';
 
 const isModelOf = (heading: Candidate, example: Candidate) =>
   example.isSpecific && getCategory(example) === getCategory(heading);
 
-/** "I moved from Canon to a Z8", "ARRI/Zeiss Master Prime" */
+/** "I moved from Canon to a Z8", "ARRI/Zeiss Master Prime", "Canon and Sony lenses" */
 function isBrandMention({ opener, closer, hasDeterminer }: Candidate, next: Candidate): boolean {
   const isInProse = hasKind(opener, 'purpose', 'preposition', 'activityVerb') && !hasDeterminer;
   const isSecondMaker =
     closer?.text === '/' && getCategory(next) === 'lens' && next.tokens[0]?.brand !== undefined;
-  return next.isSpecific && (isInProse || isSecondMaker);
+  const sharesNoun =
+    closer?.key === 'and' &&
+    !hasDeterminer &&
+    next.tokens.length === 2 &&
+    next.tokens[0]?.kind === 'brand' &&
+    isNoun(next.tokens[1]);
+  return next.isSpecific && (isInProse || isSecondMaker || sharesNoun);
 }
 
 /** "Lenses" above a list is a heading. "Drone" above "- 3 batteries" is an item. */

@@ -26,6 +26,7 @@ it.each([
   ['flashes (4)', 4],
   ['a pair of flashes', 2],
   ['half a dozen flashes', 6],
+  ['2-3 flashes', 3],
   ['48 flashes', 20],
 ])('reads the quantity of %j', (text, quantity) => {
   expect(parseGearDescription(text)).toMatchObject([{ name: 'Flash', quantity }]);

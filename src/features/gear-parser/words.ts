@@ -55,6 +55,7 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/\b(\d),(\d\/\d)/g, '$1.$2'], // 2,8/35
   [/\b(1\.[47]|2(?:\.0)?)x?(tc)\b/gi, '$1x $2'], // 1.4TC
   [/\b(\d\d?)(aaa?|[a-z]{4,12}s)\b/gi, '$1 $2'], // 4batteries
+  [/(^|[,;\n] ?|and )(?:\d(?:-| or )(\d)|(\d\d?)\+) (?=[a-z]+(?: [a-z]+)?s\b)/gi, '$1$2$3 '], // 2-3 cards, 10+ cards
   [/(\d),(000)/g, '$1$2'], // 20,000
   [/\*(\d\d?)(?=$|[\n,])/g, ' x$1'], // batteries*4
 ];
