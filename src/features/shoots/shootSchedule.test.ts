@@ -1,5 +1,5 @@
 import { buildRecords, buildShoot, getTimeFromNow } from '../../../test/builders';
-import { partitionShoots } from './shootSchedule';
+import { listOverrunningShoots, partitionShoots } from './shootSchedule';
 
 const buildShootAt = (title, startHours, fields = {}) =>
   buildShoot({ title, start: getTimeFromNow(startHours), end: getTimeFromNow(startHours + 2), ...fields });
@@ -29,4 +29,20 @@ it('puts the shoots nearest to now first', () => {
       buildShootAt('Recent', -9),
     ),
   ).toEqual({ upcoming: ['Soon', 'Later'], past: ['Recent', 'Old'] });
+});
+
+it('lists the started shoots that ended in the last 12 hours as overrunning', () => {
+  const { records } = buildRecords(
+    buildShootAt('Late', -3, { state: 'on_site' }),
+    buildShootAt('Late wrap', -13, { state: 'wrapping' }),
+    buildShootAt('On time', -1, { state: 'on_site' }),
+    buildShootAt('Forgotten', -15, { state: 'on_site' }),
+    buildShootAt('Not started', -3),
+    buildShootAt('Finished', -3, { state: 'done' }),
+  );
+
+  expect(listOverrunningShoots(records.list('shoot'), new Date())).toMatchObject([
+    { title: 'Late' },
+    { title: 'Late wrap' },
+  ]);
 });

@@ -1,5 +1,8 @@
+import { subHours } from 'date-fns';
 import type { Shoot } from '../records/types';
 import { compareStrings } from '../text/text';
+
+const MAX_OVERRUN_HOURS = 12;
 
 /** Upcoming shoots are soonest first, and past shoots latest first. */
 export function partitionShoots(shoots: readonly Shoot[], now: Date): { upcoming: Shoot[]; past: Shoot[] } {
@@ -11,4 +14,13 @@ export function partitionShoots(shoots: readonly Shoot[], now: Date): { upcoming
       .filter((shoot) => !isUpcoming(shoot))
       .sort((first, second) => compareStrings(second.start, first.start)),
   };
+}
+
+/** The shoots that are still on site or wrapping, up to `MAX_OVERRUN_HOURS` after their end. */
+export function listOverrunningShoots(shoots: readonly Shoot[], now: Date): Shoot[] {
+  const earliestEnd = subHours(now, MAX_OVERRUN_HOURS).toISOString();
+  const nowText = now.toISOString();
+  return shoots.filter(
+    ({ state, end }) => (state === 'on_site' || state === 'wrapping') && end > earliestEnd && end <= nowText,
+  );
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildFlag, buildGear, buildShoot, buildShootItem, getTimeFromNow } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
-import { launchApp, press, renderApp } from '../../../test/renderApp';
+import { launchApp, press, renderApp, typeInto } from '../../../test/renderApp';
 
 it('offers both ways to add a shoot on a new account', async () => {
   await renderApp();
@@ -60,4 +60,40 @@ it('marks a past shoot that was never wrapped', async () => {
   await renderApp([buildShoot({ start: getTimeFromNow(-5), end: getTimeFromNow(-3), state: 'on_site' })]);
 
   expect(screen.getByText(/Never wrapped/)).toBeOnTheScreen();
+});
+
+it('resumes a shoot that runs past its end time from the top of the list', async () => {
+  await renderApp([buildShoot({ start: getTimeFromNow(-3), end: getTimeFromNow(-1), state: 'on_site' })]);
+
+  await press('Resume');
+
+  expect(screen.getByRole('button', { name: 'Start wrap' })).toBeOnTheScreen();
+});
+
+describe('search', () => {
+  const listings = Array.from({ length: 9 }, (_, index) => buildShoot({ title: `Listing ${index}` }));
+  const cafeShoot = buildShoot({ title: 'Café menu', clientName: 'Northline', address: '7 Maple Court' });
+
+  it('is absent from a short list', async () => {
+    await renderApp(listings);
+
+    expect(screen.queryByLabelText('Search shoots')).toBeNull();
+  });
+
+  it('matches words of the title, the client and the address', async () => {
+    await renderApp([...listings, cafeShoot]);
+
+    typeInto('Search shoots', 'maple cafe NORTH');
+
+    expect(screen.getByText('Café menu')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Listing/)).toBeNull();
+  });
+
+  it('says when nothing matches', async () => {
+    await renderApp([...listings, cafeShoot]);
+
+    typeInto('Search shoots', 'wedding');
+
+    expect(screen.getByText('No results')).toBeOnTheScreen();
+  });
 });
