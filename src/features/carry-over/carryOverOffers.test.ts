@@ -1,7 +1,7 @@
 import { buildShoot } from '../../../test/builders';
 import { buildShootRecords, RETURNED } from '../../../test/buildShootWithItems';
 import { LIMITS } from '../../services/api/generated/constants';
-import { canCarryOver, createContinuationDraft, findNextShoot } from './carryOverOffers';
+import { canCarryOver, createContinuationDraft, findCarryOverSource, findNextShoot } from './carryOverOffers';
 
 /** A local time on one day. An `hour` above 23 falls on the next day. */
 const getLocalTime = (hour: number) => new Date(2027, 5, 12, hour);
@@ -75,5 +75,29 @@ describe('createContinuationDraft', () => {
     expect(createDraft({ title: 'x'.repeat(LIMITS.shootTitleLength) }).title).toHaveLength(
       LIMITS.shootTitleLength,
     );
+  });
+});
+
+describe('findCarryOverSource', () => {
+  function findSourceTitle(hour: number, ...otherShoots) {
+    const { records, apply } = buildShootRecords(
+      { ...MORNING_SHOOT, title: 'Morning' },
+      { name: 'Tripod', ...RETURNED },
+    );
+    const afternoonShoot = buildShoot(getTimes(15, 17));
+    apply([afternoonShoot, ...otherShoots]);
+    return findCarryOverSource(records, records.get('shoot', afternoonShoot.id), getLocalTime(hour))?.title;
+  }
+
+  it('finds the done shoot before it', () => {
+    expect(findSourceTitle(12)).toBe('Morning');
+  });
+
+  it('finds nothing once the offer has expired', () => {
+    expect(findSourceTitle(23)).toBeUndefined();
+  });
+
+  it.each(['planned', 'on_site'] as const)('finds nothing if a shoot in state %s lies between', (state) => {
+    expect(findSourceTitle(12, buildShoot({ state, ...getTimes(12, 14) }))).toBeUndefined();
   });
 });

@@ -30,6 +30,20 @@ export function findNextShoot(records: RecordReader, shoot: Shoot): Shoot | unde
     .sort((first, second) => compareStrings(first.start, second.start))[0];
 }
 
+/** The done shoot whose bag `shoot` can take over: the last one that passed its gate, if `shoot` is next after it. */
+export function findCarryOverSource(records: RecordReader, shoot: Shoot, now: Date): Shoot | undefined {
+  if (shoot.state !== 'planned') return undefined;
+  const previousShoot = records
+    .list('shoot')
+    .filter((other) => hasReachedState(other, 'on_site') && other.start <= shoot.start)
+    .sort((first, second) => compareStrings(second.start, first.start))[0];
+  const isSource =
+    previousShoot?.state === 'done' &&
+    canCarryOver(records, previousShoot, now) &&
+    findNextShoot(records, previousShoot)?.id === shoot.id;
+  return isSource ? previousShoot : undefined;
+}
+
 /** The continuation starts now, and keeps the planned end if that is far enough away. */
 export function createContinuationDraft(shoot: Shoot, now: Date): ContinuationDetails {
   const title = shoot.title.endsWith(TITLE_SUFFIX)

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildFlag, buildGear, buildShoot, buildShootItem } from '../../../test/builders';
+import { buildFlag, buildGear, buildShoot, buildShootItem, getTimeFromNow } from '../../../test/builders';
+import { buildShootWithItems, RETURNED } from '../../../test/buildShootWithItems';
 import { advanceTime, openShoot, press, renderApp, waitForSync } from '../../../test/renderApp';
 import { deleteShoot } from '../../features/shoots/shootChanges';
 
@@ -99,4 +100,18 @@ it('says so when another device deletes the open shoot', async () => {
   await advanceTime(61_000);
 
   expect(screen.getByText('This shoot is gone')).toBeOnTheScreen();
+});
+
+it('takes over the bag of the shoot that was just wrapped', async () => {
+  const { shoot, gear, changes } = buildShootWithItems(
+    { title: 'Oak St', state: 'done' },
+    { name: 'Tripod', ...RETURNED },
+  );
+  const nextShoot = buildShoot({ title: 'Maple Court', start: shoot.fields.end, end: getTimeFromNow(48) });
+  await renderApp([...changes, nextShoot, buildShootItem(nextShoot, gear[0])]);
+  await openShoot('Maple Court');
+
+  await press('Same bag');
+
+  expect(screen.getByText('All set')).toBeOnTheScreen();
 });

@@ -14,6 +14,7 @@ import { listShootItems } from '../../features/shoots/shootState';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecords } from '../../hooks/useRecords';
 import { ProgressPanel } from './ProgressPanel';
+import { SameBagNotice } from './SameBagNotice';
 import { ShootActions } from './ShootActions';
 import { ShootFacts } from './ShootFacts';
 import { ShootReport } from './ShootReport';
@@ -63,6 +64,7 @@ const ShootDetail = ({ shoot }: ShootScreenProps) => {
             action={{ label: 'Add a kit', onPress: openEditor }}
           />
         )}
+        <SameBagNotice shoot={shoot} />
         <ReadinessNotices shoot={shoot} />
         <ShootFacts shoot={shoot} />
         <ShootNotes shoot={shoot} />

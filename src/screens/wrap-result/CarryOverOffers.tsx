@@ -3,33 +3,24 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LinkRow } from '../../components/link-row/LinkRow';
-import { carryOverToShoot } from '../../features/carry-over/carryOverChanges';
 import { canCarryOver, findNextShoot } from '../../features/carry-over/carryOverOffers';
 import type { Shoot } from '../../features/records/types';
 import { joinDetails } from '../../features/text/text';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCommit } from '../../hooks/useCommit';
+import { useCarryOver } from '../../hooks/useCarryOver';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { openShootScreen } from '../../navigation/openShootScreen';
 import { ContinuationSheet } from './ContinuationSheet';
 
 /** The ways to take the bag of a finished shoot straight to another gate. */
 export const CarryOverOffers = ({ shoot }: { shoot: Shoot }) => {
-  const navigation = useAppNavigation();
-  const commit = useCommit();
+  const carryOver = useCarryOver();
   const { dates } = useServices();
   const now = useNow();
   const [isContinuing, setIsContinuing] = useState(false);
   const isOffered = useRecords((records) => canCarryOver(records, shoot, now));
   const nextShoot = useRecords((records) => findNextShoot(records, shoot));
   if (!isOffered) return null;
-
-  function carryOver(nextShootId: string) {
-    if (commit((records) => carryOverToShoot(records, shoot.id, nextShootId)))
-      openShootScreen(navigation, 'Gate', nextShootId);
-  }
 
   return (
     <View className="-mt-3 mb-1">
@@ -38,7 +29,7 @@ export const CarryOverOffers = ({ shoot }: { shoot: Shoot }) => {
           icon={Backpack}
           title="Next shoot, same bag"
           detail={joinDetails(dates.formatTime(nextShoot.start), nextShoot.title)}
-          onPress={() => carryOver(nextShoot.id)}
+          onPress={() => carryOver(shoot.id, nextShoot.id)}
         />
       )}
       <LinkRow icon={MapPin} title="Continue at another location" onPress={() => setIsContinuing(true)} />
