@@ -19,7 +19,7 @@ export type RouteParams = {
         shootId?: string;
         kitId?: string;
         copyOfShootId?: string;
-
+        afterShootId?: string;
         addedGear?: AddedGear[];
       }
     | undefined;

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { appendLines, type GearLine } from '../../features/gear/gearLines';
+import type { GearLine } from '../../features/gear/gearLines';
 import type { ShootItem } from '../../features/records/types';
 import { useAccount } from '../../hooks/useAccount';
 import { useAddedGear } from '../../hooks/useAddedGear';
@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { LIMITS } from '../../services/api/generated/constants';
 import { AppText } from '../app-text/AppText';
 import { Button } from '../button/Button';
+import { ButtonRow } from '../button-row/ButtonRow';
 import { SectionTitle } from '../section-title/SectionTitle';
 import { Sheet } from '../sheet/Sheet';
 import { Stepper } from '../stepper/Stepper';
@@ -16,6 +17,7 @@ import { SwitchRow } from '../switch-row/SwitchRow';
 import { showErrorToast } from '../toast/toast';
 import { describeLines } from './describeLines';
 import { type DescribedLine, GearLineRow } from './GearLineRow';
+import { mergeAddedGear } from './mergeAddedGear';
 
 type Props = {
   /** The screen that holds this editor, to which added gear returns. */
@@ -26,7 +28,7 @@ type Props = {
   onChange(lines: GearLine[]): void;
 };
 
-/** The item list of the Kit and Shoot editors. */
+/** The item list of the Kit and Shoot editors. Its buttons come first, so that a long list does not bury them. */
 export const GearLinesEditor = ({ screenName, lines, savedItems = [], emptyMessage, onChange }: Props) => {
   const navigation = useAppNavigation();
   const describedLines = describeLines(useAccount().store.records, lines, savedItems);
@@ -36,14 +38,7 @@ export const GearLinesEditor = ({ screenName, lines, savedItems = [], emptyMessa
   const changeOpenLine = (fields: Partial<GearLine>) =>
     onChange(lines.map((line) => (line.gearId === openGearId ? { ...line, ...fields } : line)));
 
-  useAddedGear((addedGear) =>
-    onChange(
-      appendLines(
-        lines,
-        addedGear.map((gear) => ({ ...gear, required: true })),
-      ),
-    ),
-  );
+  useAddedGear((addedGear) => onChange(mergeAddedGear(lines, addedGear)));
 
   function removeLine({ gearId, name, isPacked }: DescribedLine) {
     if (isPacked) showErrorToast(`Unpack ${name} before you remove it.`);
@@ -53,18 +48,10 @@ export const GearLinesEditor = ({ screenName, lines, savedItems = [], emptyMessa
   return (
     <View>
       <SectionTitle title="Items" count={describedLines.length} />
-      {describedLines.map((line) => (
-        <GearLineRow
-          key={line.gearId}
-          line={line}
-          onPress={() => setOpenGearId(line.gearId)}
-          onRemove={() => removeLine(line)}
-        />
-      ))}
       <AppText variant="caption" tone="muted" className="py-3">
         {lines.length === 0 ? emptyMessage : 'Tap an item to set its quantity or make it optional.'}
       </AppText>
-      <View className="gap-2">
+      <ButtonRow>
         <Button
           label="Add gear"
           icon={Plus}
@@ -76,10 +63,19 @@ export const GearLinesEditor = ({ screenName, lines, savedItems = [], emptyMessa
           }
         />
         <Button
-          label="Describe your gear"
+          label="Describe"
+          accessibilityLabel="Describe your gear"
           onPress={() => navigation.navigate('DescribeGear', { returnTo: screenName })}
         />
-      </View>
+      </ButtonRow>
+      {describedLines.map((line) => (
+        <GearLineRow
+          key={line.gearId}
+          line={line}
+          onPress={() => setOpenGearId(line.gearId)}
+          onRemove={() => removeLine(line)}
+        />
+      ))}
       {openLine && (
         <Sheet
           title={openLine.name}

@@ -1,5 +1,6 @@
 import { buildRecords, buildShoot } from '../../../test/builders';
-import { getShootCopyDraft } from './newShootDrafts';
+import { buildShootRecords } from '../../../test/buildShootWithItems';
+import { getNextStopDraft, getShootCopyDraft } from './newShootDrafts';
 
 const getLocalTime = (day, hour) => new Date(2027, 5, day, hour).toISOString();
 
@@ -14,5 +15,33 @@ it.each([
   expect(draft).toMatchObject({
     start: getLocalTime(expectedDay, 22),
     end: getLocalTime(expectedDay + 1, 1),
+  });
+});
+
+it('starts the next stop 30 minutes after the end, with the same length', () => {
+  const { records, shootId } = buildShootRecords({
+    start: '2027-06-01T09:00:00.000Z',
+    end: '2027-06-01T10:00:00.000Z',
+  });
+
+  expect(getNextStopDraft(records, shootId)).toMatchObject({
+    start: '2027-06-01T10:30:00.000Z',
+    end: '2027-06-01T11:30:00.000Z',
+  });
+});
+
+it("gives the next stop the client and list, and none of the location's details", () => {
+  const { records, shootId, gear } = buildShootRecords(
+    { clientName: 'Northline', address: '12 Oak St', lockboxCode: '4071', notes: 'Dog in the yard' },
+    { name: 'Battery', quantity: 4 },
+  );
+
+  expect(getNextStopDraft(records, shootId)).toMatchObject({
+    clientName: 'Northline',
+    lines: [{ gearId: gear[0].id, quantity: 4 }],
+    title: '',
+    address: null,
+    lockboxCode: null,
+    notes: '',
   });
 });

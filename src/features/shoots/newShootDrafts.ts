@@ -1,7 +1,16 @@
-import { addDays, addMilliseconds, differenceInCalendarDays, differenceInMilliseconds, max } from 'date-fns';
+import {
+  addDays,
+  addMilliseconds,
+  addMinutes,
+  differenceInCalendarDays,
+  differenceInMilliseconds,
+  max,
+} from 'date-fns';
 import { requireRecord } from '../records/requireRecord';
 import type { RecordReader } from '../records/types';
 import { createEmptyShootDraft, getShootDraft, mergeKitLines, type ShootDraft } from './shootDraft';
+
+const TRAVEL_MINUTES = 30;
 
 export const createShootDraftFromKit = (records: RecordReader, kitId: string, now: Date): ShootDraft => ({
   ...createEmptyShootDraft(now),
@@ -10,15 +19,30 @@ export const createShootDraftFromKit = (records: RecordReader, kitId: string, no
   lines: mergeKitLines(records, [kitId]),
 });
 
+/** Moves `draft` to `start` with its length kept, and drops the kits and gear that have been deleted. */
+const copyDraft = (records: RecordReader, draft: ShootDraft, start: Date): ShootDraft => ({
+  ...draft,
+  start: start.toISOString(),
+  end: addMilliseconds(start, differenceInMilliseconds(draft.end, draft.start)).toISOString(),
+  kitIds: draft.kitIds.filter((kitId) => records.get('kit', kitId)),
+  lines: draft.lines.filter((line) => records.get('gearItem', line.gearId)),
+});
+
 /** A copy at the same time of day, on the day after the original or tomorrow, whichever is later. */
 export function getShootCopyDraft(records: RecordReader, shootId: string, now: Date): ShootDraft {
   const draft = getShootDraft(records, shootId);
   const start = addDays(draft.start, differenceInCalendarDays(max([draft.start, now]), draft.start) + 1);
+  return copyDraft(records, draft, start);
+}
+
+/** The shoot's client and list at another location, `TRAVEL_MINUTES` after its end. */
+export function getNextStopDraft(records: RecordReader, shootId: string): ShootDraft {
+  const draft = getShootDraft(records, shootId);
   return {
-    ...draft,
-    start: start.toISOString(),
-    end: addMilliseconds(start, differenceInMilliseconds(draft.end, draft.start)).toISOString(),
-    kitIds: draft.kitIds.filter((kitId) => records.get('kit', kitId)),
-    lines: draft.lines.filter((line) => records.get('gearItem', line.gearId)),
+    ...copyDraft(records, draft, addMinutes(draft.end, TRAVEL_MINUTES)),
+    title: '',
+    address: null,
+    lockboxCode: null,
+    notes: '',
   };
 }

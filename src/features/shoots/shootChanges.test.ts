@@ -1,6 +1,13 @@
 import { buildGear, buildRecords, buildShoot, buildShootItem, getTimeFromNow } from '../../../test/builders';
+import { buildShootRecords } from '../../../test/buildShootWithItems';
 import { updateRecord } from '../records/changes';
-import { createShoot, setLockboxCode, setShootNotes, updateShoot } from './shootChanges';
+import {
+  createShoot,
+  setHighValueOnShoots,
+  setLockboxCode,
+  setShootNotes,
+  updateShoot,
+} from './shootChanges';
 import { createEmptyShootDraft, getShootDraft } from './shootDraft';
 import { listShootItems } from './shootState';
 
@@ -62,4 +69,16 @@ it('changes the notes of a done shoot', () => {
   apply(setShootNotes(records, doneShoot.id, 'Invoice sent'));
 
   expect(records.get('shoot', doneShoot.id).notes).toBe('Invoice sent');
+});
+
+it.each([
+  ['reaches an unpacked line of an open shoot', 'planned', false, true],
+  ['leaves a packed line alone', 'packing', true, false],
+  ['leaves a done shoot alone', 'done', false, false],
+] as const)('making gear high-value %s', (_description, state, packed, expectedHighValue) => {
+  const { records, apply, gear, getItem } = buildShootRecords({ state }, { name: 'Lens', packed });
+
+  apply(setHighValueOnShoots(records, gear[0].id, true));
+
+  expect(getItem().highValue).toBe(expectedHighValue);
 });

@@ -105,4 +105,17 @@ export function setLockboxCode(
   );
 }
 
+/** Applies a gear item's new `highValue` to its lines on open shoots. A packed line keeps the check that it passed. */
+export const setHighValueOnShoots = (
+  records: RecordReader,
+  gearId: string,
+  highValue: boolean,
+): RecordChange[] =>
+  records
+    .list('shoot')
+    .filter((shoot) => shoot.state !== 'done')
+    .flatMap((shoot) => listShootItems(records, shoot.id))
+    .filter((item) => item.gearId === gearId && item.packedCount === 0)
+    .flatMap((item) => updateRecordIfChanged('shootItem', item.id, pickChangedFields(item, { highValue })));
+
 export const deleteShoot = (shootId: string): RecordChange[] => [deleteRecord('shoot', shootId)];

@@ -1,7 +1,9 @@
 import { addHours, startOfHour } from 'date-fns';
+import { LIMITS } from '../../services/api/generated/constants';
 import { appendLines, type GearLine, pickLineSettings } from '../gear/gearLines';
 import { requireRecord } from '../records/requireRecord';
 import type { RecordReader, Shoot } from '../records/types';
+import { truncateText } from '../text/text';
 import { listShootItems } from './shootState';
 
 const DEFAULT_DURATION_HOURS = 2;
@@ -27,6 +29,12 @@ export function createEmptyShootDraft(now: Date): ShootDraft {
     lines: [],
   };
 }
+
+/** A blank title becomes the address, which is how a listing is usually named. */
+export const applyDefaultTitle = (draft: ShootDraft): ShootDraft => ({
+  ...draft,
+  title: draft.title.trim() || truncateText(draft.address?.trim() ?? '', LIMITS.shootTitleLength),
+});
 
 export function getShootDraft(records: RecordReader, shootId: string): ShootDraft {
   const { title, clientName, start, end, address, lockboxCode, notes, kitIds } = requireRecord(

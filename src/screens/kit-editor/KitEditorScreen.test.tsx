@@ -81,3 +81,11 @@ it('deletes a kit after a confirmation', async () => {
 
   expect(screen.getByText('No kits yet')).toBeOnTheScreen();
 });
+
+it('puts the buttons that add gear above the items', async () => {
+  await renderEditor(/Real estate/);
+
+  const [firstButton] = screen.getAllByRole('button', { name: /^(Add gear|Canon R6)/ });
+
+  expect(firstButton).toHaveAccessibleName('Add gear');
+});

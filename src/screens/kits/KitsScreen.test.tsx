@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildFlag, buildGear, buildKit, buildKitItem } from '../../../test/builders';
-import { press, renderApp } from '../../../test/renderApp';
+import { press, renderApp, typeInto } from '../../../test/renderApp';
 
 const gear = buildGear();
 const kit = buildKit();
@@ -20,4 +20,16 @@ it('leads from the first kit to a shoot with that kit', async () => {
   await press('Plan your first shoot');
 
   expect(screen.getByRole('checkbox', { name: /Real estate/ })).toBeChecked();
+});
+
+it('goes back from the first shoot to the Shoots list', async () => {
+  await renderApp([gear, kit, buildKitItem(kit, gear)]);
+  await press('Kits', 'tab');
+  await press('Plan your first shoot');
+  typeInto('Title', 'Roof survey');
+  await press('Save shoot');
+
+  await press('Back');
+
+  expect(screen.getByRole('button', { name: /^Next shoot: Roof survey/ })).toBeOnTheScreen();
 });

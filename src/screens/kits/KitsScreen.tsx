@@ -21,6 +21,12 @@ export const KitsScreen = () => {
   const sortedKits = useMemo(() => sortKits(kits), [kits]);
   const openEditor = () => navigation.navigate('KitEditor');
 
+  function planFirstShoot() {
+    // Back from the new shoot, and Done after its wrap, then lead to the list that holds it.
+    navigation.navigate('Tabs', { screen: 'Shoots' });
+    navigation.navigate('ShootEditor', { kitId: sortedKits[0]?.id });
+  }
+
   return (
     <TabScreen
       title="Kits"
@@ -56,7 +62,7 @@ export const KitsScreen = () => {
                 action={{
                   label: 'Plan it',
                   accessibilityLabel: 'Plan your first shoot',
-                  onPress: () => navigation.navigate('ShootEditor', { kitId: sortedKits[0]?.id }),
+                  onPress: planFirstShoot,
                 }}
               />
             )}

@@ -2,6 +2,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
 import { View } from 'react-native';
 import { Button } from '../../components/button/Button';
 import { LinkRow } from '../../components/link-row/LinkRow';
@@ -38,6 +39,14 @@ export const ShootActions = ({ shoot, hasItems }: { shoot: Shoot; hasItems: bool
           icon={MapPin}
           title="On-site view"
           onPress={() => navigation.navigate('OnSite', { shootId })}
+        />
+      )}
+      {state !== 'done' && (
+        <LinkRow
+          icon={Route}
+          title="Plan the next stop"
+          detail="Same client and gear, right after this one"
+          onPress={() => navigation.navigate('ShootEditor', { afterShootId: shootId })}
         />
       )}
       <LinkRow

@@ -120,3 +120,26 @@ it('does not remove a packed line', async () => {
 
   expect(screen.getByText('Unpack Tripod before you remove it.')).toBeOnTheScreen();
 });
+
+it('names a shoot without a title after its address', async () => {
+  const { api } = await renderNewShoot();
+  typeInto('Address (optional)', '12 Oak St');
+
+  await press('Save shoot');
+  await waitForSync();
+
+  expect(api.records.list('shoot')).toMatchObject([{ title: '12 Oak St', address: '12 Oak St' }]);
+});
+
+it("plans the next stop with the shoot's list", async () => {
+  const shoot = buildShoot();
+  await renderApp([tripod, shoot, buildShootItem(shoot, tripod)]);
+  await openShoot('Alder St listing');
+  await press(/^Plan the next stop/);
+  typeInto('Title', 'Maple Court');
+
+  await press('Save shoot');
+
+  expect(screen.getByText('Maple Court')).toBeOnTheScreen();
+  expect(screen.getByText('0/1')).toBeOnTheScreen();
+});

@@ -9,9 +9,18 @@ import { SectionTitle } from '../../components/section-title/SectionTitle';
 import { FormTextField } from '../../components/text-field/FormTextField';
 import { showErrorToast } from '../../components/toast/toast';
 import type { RecordReader } from '../../features/records/types';
-import { createShootDraftFromKit, getShootCopyDraft } from '../../features/shoots/newShootDrafts';
+import {
+  createShootDraftFromKit,
+  getNextStopDraft,
+  getShootCopyDraft,
+} from '../../features/shoots/newShootDrafts';
 import { createShoot, updateShoot } from '../../features/shoots/shootChanges';
-import { createEmptyShootDraft, getShootDraft, type ShootDraft } from '../../features/shoots/shootDraft';
+import {
+  applyDefaultTitle,
+  createEmptyShootDraft,
+  getShootDraft,
+  type ShootDraft,
+} from '../../features/shoots/shootDraft';
 import { useCommit } from '../../hooks/useCommit';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEditor } from '../../hooks/useEditor';
@@ -27,6 +36,7 @@ import { useShootGear } from './useShootGear';
 function getInitialDraft(records: RecordReader, params: RouteParams['ShootEditor'], now: Date): ShootDraft {
   if (params?.shootId) return getShootDraft(records, params.shootId);
   if (params?.copyOfShootId) return getShootCopyDraft(records, params.copyOfShootId, now);
+  if (params?.afterShootId) return getNextStopDraft(records, params.afterShootId);
   if (params?.kitId) return createShootDraftFromKit(records, params.kitId, now);
   return createEmptyShootDraft(now);
 }
@@ -38,7 +48,8 @@ export const ShootEditorScreen = ({ navigation, route }: ScreenProps<'ShootEdito
     getInitialDraft(records, route.params, new Date(getTime())),
   );
   const { control, handleSubmit, formState } = useForm<ShootDraft>({
-    resolver: zodResolver(shootSchema),
+    resolver: (draft, context, options) =>
+      zodResolver(shootSchema)(applyDefaultTitle(draft), context, options),
     defaultValues: initialDraft,
   });
   const { kitProps, lineProps } = useShootGear(control, id);
@@ -64,7 +75,12 @@ export const ShootEditorScreen = ({ navigation, route }: ScreenProps<'ShootEdito
       actions={<Button label="Save shoot" variant="primary" onPress={save} />}
     >
       <ScrollContent className="gap-4">
-        <FormTextField control={control} name="title" label="Title" />
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          placeholder="Leave empty to use the address"
+        />
         <ClientField control={control} name="clientName" />
         <TimeFields control={control} />
         <KitChoices control={control} {...kitProps} />
