@@ -1,5 +1,5 @@
 import { Text, type TextProps } from 'react-native';
-import { NO_LIGATURES } from '../../theme/fonts';
+import { scaleLineCount } from '../../theme/textScale';
 import { TEXT_CLASSES, type Tone } from '../../theme/theme';
 
 // Large type is already legible, so it scales less with the phone's text size.
@@ -21,11 +21,18 @@ export type TextVariant = keyof typeof VARIANTS;
 
 type Props = TextProps & { variant?: TextVariant; tone?: Tone };
 
-export const AppText = ({ variant = 'body', tone = 'foreground', className = '', ...textProps }: Props) => (
+export const AppText = ({
+  variant = 'body',
+  tone = 'foreground',
+  className = '',
+  numberOfLines,
+  maxFontSizeMultiplier = VARIANTS[variant].maxScale,
+  ...textProps
+}: Props) => (
   <Text
     className={`${VARIANTS[variant].className} ${TEXT_CLASSES[tone]} ${className}`}
-    style={NO_LIGATURES}
-    maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+    maxFontSizeMultiplier={maxFontSizeMultiplier}
+    numberOfLines={numberOfLines && scaleLineCount(numberOfLines, maxFontSizeMultiplier ?? Infinity)}
     {...textProps}
   />
 );

@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { NO_LIGATURES } from '../../theme/fonts';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../app-text/AppText';
 import { FieldError } from '../field-error/FieldError';
@@ -55,6 +54,7 @@ export const TextField = ({
         {!multiline && <Icon source={icon} tone="muted" size={18} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           multiline={multiline}
           textAlignVertical={multiline ? 'top' : 'center'}
           maxFontSizeMultiplier={2}
@@ -63,7 +63,6 @@ export const TextField = ({
           cursorColor={theme.colors.foreground}
           keyboardAppearance={theme.name === 'dark' ? 'dark' : 'light'}
           className={`min-h-12 min-w-0 flex-1 py-2 pl-1 pr-3 text-foreground outline-none ${getFontClasses(multiline, isCode)}`}
-          style={NO_LIGATURES}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
