@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,6 +18,7 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, { hasFa
     if (!this.state.hasFailed) return this.props.children;
     return (
       <View className="flex-1 bg-background" style={THEMES.dark.variables}>
+        <StatusBar style="light" />
         <EmptyView
           artwork={TriangleAlert}
           title="Something broke"

@@ -23,7 +23,7 @@ export const ConfirmDialog = ({
   variant = 'destructive',
   onAnswer,
 }: Props) => {
-  useAnnouncement(title);
+  useAnnouncement(`${title} ${message}`);
   useEffect(() => {
     Keyboard.dismiss();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -40,9 +40,10 @@ export const ConfirmDialog = ({
         role="alertdialog"
         aria-label={title}
         className="max-h-full w-full max-w-[400px] gap-4 border-2 border-foreground bg-background p-5"
+        onAccessibilityEscape={() => onAnswer(false)}
       >
         <ScrollView contentContainerClassName="gap-2">
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
           <AppText tone="muted">{message}</AppText>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import type { DateTimePickerProps } from '../../services/device/DeviceDateTimePicker';
+import { isTextLarge } from '../../theme/textScale';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../app-text/AppText';
 import { FieldError } from '../field-error/FieldError';
@@ -25,14 +26,14 @@ export const DateTimeField = ({ label, value, modes = ['date', 'time'], error, o
       <AppText aria-hidden variant="caption" tone="muted">
         {label}
       </AppText>
-      <View className="flex-row gap-2">
+      <View className={`gap-2 ${isTextLarge() ? '' : 'flex-row'}`}>
         {modes.map((mode) => (
           <Pressable
             key={mode}
             role="button"
             aria-label={`${label} ${mode}, ${texts[mode]}`}
             aria-expanded={mode === openMode}
-            className={`min-h-[52px] flex-1 justify-center border-2 bg-surface px-3 active:opacity-60 ${getBorderClass(mode)}`}
+            className={`min-h-[52px] justify-center border-2 bg-surface px-3 active:opacity-60 ${isTextLarge() ? '' : 'flex-1'} ${getBorderClass(mode)}`}
             onPress={() => {
               Keyboard.dismiss();
               setOpenMode(mode === openMode ? null : mode);

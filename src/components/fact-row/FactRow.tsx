@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { isTextLarge } from '../../theme/textScale';
 import { AppText, type TextVariant } from '../app-text/AppText';
 
 type Props = { label: string; value?: string; variant?: TextVariant; children?: ReactNode };
 
 /** A label with its value, as text or as `children`. */
 export const FactRow = ({ label, value, variant, children }: Props) => (
-  <View className="min-h-12 flex-row items-center gap-4 border-b border-divider py-2">
-    <AppText tone="muted" className="max-w-[50%]">
+  <View
+    className={`min-h-12 border-b border-divider py-2 ${isTextLarge() ? '' : 'flex-row items-center gap-4'}`}
+  >
+    <AppText tone="muted" className={isTextLarge() ? '' : 'max-w-[50%]'}>
       {label}
     </AppText>
-    <View className="flex-1 items-end">
+    <View className={`items-end ${isTextLarge() ? '' : 'flex-1'}`}>
       {children ?? (
         <AppText selectable variant={variant} className="max-w-full text-right">
           {value}

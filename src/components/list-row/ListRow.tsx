@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { isTextLarge } from '../../theme/textScale';
 import type { Tone } from '../../theme/theme';
 import { AppText } from '../app-text/AppText';
 
@@ -39,9 +40,9 @@ export const ListRow = ({
   const content = (
     <>
       {leading}
-      {/* A wide badge wraps below the text, and does not squeeze it. */}
+      {/* A wide badge wraps below the text. With `shrink`, Yoga would ignore the basis and squeeze the text. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow basis-[136px]">
+        <View className={`max-w-full grow ${isTextLarge() ? 'basis-[200px]' : 'basis-[136px]'}`}>
           <AppText tone={titleTone} numberOfLines={2}>
             {title}
           </AppText>

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { isTextLarge } from '../../theme/textScale';
 import { BORDER_CLASSES, type Tone } from '../../theme/theme';
 import { AppText } from '../app-text/AppText';
 import { Icon, type IconSource } from '../icon/Icon';
@@ -22,7 +23,9 @@ export const Notice = ({
   action,
   trailing,
 }: Props) => (
-  <View className={`min-h-[52px] flex-row items-center border-2 bg-surface pl-4 ${BORDER_CLASSES[tone]}`}>
+  <View
+    className={`min-h-[52px] flex-row flex-wrap content-center items-center border-2 bg-surface pl-4 ${BORDER_CLASSES[tone]}`}
+  >
     <Icon source={icon} tone={tone} size={title ? 28 : 22} />
     <View className="flex-1 px-3 py-2.5">
       {title ? (
@@ -38,7 +41,7 @@ export const Notice = ({
       <Pressable
         role="button"
         aria-label={action.accessibilityLabel ?? action.label}
-        className="min-h-12 justify-center self-stretch pl-1 pr-4 active:opacity-50"
+        className={`min-h-12 justify-center self-stretch pl-1 pr-4 active:opacity-50 ${isTextLarge() ? 'w-full items-end' : ''}`}
         onPress={() => action.onPress()}
       >
         <AppText variant="button" tone={tone}>

@@ -23,7 +23,7 @@ export const ScreenHeader = ({ title, backButton = 'back', headerAction }: Heade
       </View>
       <View className="flex-1 items-center">
         {typeof title === 'string' ? (
-          <AppText role="heading" variant="header" numberOfLines={1}>
+          <AppText role="heading" variant="header" numberOfLines={2} className="text-center">
             {title}
           </AppText>
         ) : (

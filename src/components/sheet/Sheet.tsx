@@ -37,12 +37,14 @@ export const Sheet = ({ title, actions, isDirty = false, children, onClose }: Pr
       navigationBarTranslucent
       aria-label={title}
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={requestClose}
+      onRequestClose={isConfirming ? () => setIsConfirming(false) : requestClose}
     >
       <View className="flex-1 bg-scrim" style={variables}>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {/* The keyboard covers the home bar, so the offset takes back the padding for it. */}
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
           <Pressable
             aria-hidden
+            accessible={false}
             tabIndex={-1}
             className="grow"
             style={{ minHeight: insets.top + 16 }}
@@ -52,9 +54,16 @@ export const Sheet = ({ title, actions, isDirty = false, children, onClose }: Pr
             aria-hidden={isConfirming}
             className="shrink border-t-2 border-foreground bg-background"
             style={{ paddingBottom: insets.bottom }}
+            onAccessibilityEscape={requestClose}
           >
             <View className="min-h-14 flex-row items-center pl-4 pr-1">
-              <AppText role="heading" variant="heading" numberOfLines={2} className="flex-1 py-2">
+              <AppText
+                role="heading"
+                variant="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.2}
+                className="flex-1 py-2"
+              >
                 {title}
               </AppText>
               <IconButton icon={X} label="Close" onPress={requestClose} />
