@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../components/button/Button';
 import { EmptyView } from '../components/empty-view/EmptyView';
 import { THEMES } from '../theme/theme';
@@ -19,13 +20,15 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, { hasFa
     return (
       <View className="flex-1 bg-background" style={THEMES.dark.variables}>
         <StatusBar style="light" />
-        <EmptyView
-          artwork={TriangleAlert}
-          title="Something broke"
-          message="Everything you saved is still on this phone. If this keeps happening, update Kitcall."
-        >
-          <Button label="Restart" variant="primary" onPress={() => this.setState({ hasFailed: false })} />
-        </EmptyView>
+        <SafeAreaView style={{ flex: 1 }}>
+          <EmptyView
+            artwork={TriangleAlert}
+            title="Something broke"
+            message="Everything you saved is still on this phone. If this keeps happening, update Kitcall."
+          >
+            <Button label="Restart" variant="primary" onPress={() => this.setState({ hasFailed: false })} />
+          </EmptyView>
+        </SafeAreaView>
       </View>
     );
   }

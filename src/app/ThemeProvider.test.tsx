@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
-import { launchApp, press, renderApp } from '../../test/renderApp';
+import { press, renderApp } from '../../test/renderApp';
 
 const getStatusBarStyle = () => screen.UNSAFE_getByType(StatusBar).props.style;
 
 async function chooseAppearance(label) {
-  const services = await renderApp();
+  await renderApp();
   await press('Settings', 'tab');
   await press(label, 'radio');
-  return services;
 }
 
 beforeEach(() => useColorScheme.mockReturnValue('light'));
@@ -19,10 +18,9 @@ it('starts dark, also on a phone in light mode', async () => {
   expect(getStatusBarStyle()).toBe('light');
 });
 
-it('keeps daylight after a restart', async () => {
-  const services = await chooseAppearance('Daylight');
-  screen.unmount();
-  await launchApp(services);
+it('applies daylight, also on a phone in dark mode', async () => {
+  useColorScheme.mockReturnValue('dark');
+  await chooseAppearance('Daylight');
   expect(getStatusBarStyle()).toBe('dark');
 });
 

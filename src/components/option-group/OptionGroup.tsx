@@ -29,7 +29,7 @@ export const OptionGroup = <Value extends string>({
           role="radio"
           aria-label={option.label}
           aria-checked={isSelected}
-          className={`min-h-12 grow items-center justify-center border-2 px-0.5 active:opacity-60 ${isSelected ? 'border-foreground bg-foreground' : 'border-outline'} ${optionClassName}`}
+          className={`min-h-12 min-w-12 grow items-center justify-center border-2 px-0.5 active:opacity-60 ${isSelected ? 'border-foreground bg-foreground' : 'border-outline'} ${optionClassName}`}
           onPress={() => onChange(option.value)}
         >
           <AppText

@@ -3,7 +3,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import Camera from 'lucide-react-native/icons/camera';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import type { TabParams } from '../../navigation/routes';
 import { AppText } from '../app-text/AppText';
 import { Icon, type IconSource } from '../icon/Icon';
@@ -29,6 +29,8 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => (
           role="tab"
           aria-label={name}
           aria-selected={isSelected}
+          // iOS has no trait for the tab role.
+          accessibilityHint={Platform.OS === 'ios' ? `Tab ${index + 1} of ${state.routes.length}` : undefined}
           className="flex-1 items-center gap-0.5 py-2 active:opacity-50"
           onPress={() => navigation.navigate(name)}
         >

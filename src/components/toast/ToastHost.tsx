@@ -1,9 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { isTextLarge } from '../../theme/textScale';
 import { Notice } from '../notice/Notice';
+
+const SLIDE_DURATION_MS = 200;
 
 // The side margins leave the header's buttons free, unless large text needs the width.
 const getToastClasses = () => (isTextLarge() ? 'w-[92%]' : 'w-[70%]');
@@ -23,4 +26,10 @@ const TOAST_CONFIG: ToastConfig = {
     ) : null,
 };
 
-export const ToastHost = () => <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 2} />;
+export const ToastHost = () => (
+  <Toast
+    config={TOAST_CONFIG}
+    topOffset={useSafeAreaInsets().top + 2}
+    animationConfig={{ type: 'timing', duration: useReducedMotion() ? 0 : SLIDE_DURATION_MS }}
+  />
+);

@@ -7,6 +7,7 @@ import { FIELD_LABELS, GEAR_FIELDS, type GearField } from '../../features/gear-c
 import { describeColumns } from '../../features/gear-csv/describeColumns';
 import type { ImportOptions } from '../../features/gear-csv/planGearImport';
 import type { CsvTable } from '../../features/gear-csv/readCsvTable';
+import { isTextLarge } from '../../theme/textScale';
 import { ColumnSheet } from './ColumnSheet';
 
 type Props = { table: CsvTable; options: ImportOptions; onChange(changes: Partial<ImportOptions>): void };
@@ -43,7 +44,7 @@ export const ColumnMappingFields = ({ table, options: { mapping, hasHeader }, on
               key={field}
               role="button"
               aria-label={`${FIELD_LABELS[field]} column: ${title ?? 'None'}`}
-              className={`min-h-12 min-w-0 grow basis-[40%] justify-center border-2 border-outline px-2 py-0.5 active:opacity-60 ${title ? 'bg-surface' : ''}`}
+              className={`min-h-12 min-w-0 grow ${isTextLarge() ? 'w-full' : 'basis-[40%]'} justify-center border-2 border-outline px-2 py-0.5 active:opacity-60 ${title ? 'bg-surface' : ''}`}
               onPress={() => setOpenField(field)}
             >
               <AppText variant="caption" tone="muted">
