@@ -62,3 +62,23 @@ it('asks before it discards choices', async () => {
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
+
+it('adds every listed item with Select all', async () => {
+  const services = await openPicker(tripod, flash);
+
+  await press('Select all');
+  await press('Add 2 items');
+
+  expect(await saveKit(services)).toHaveLength(2);
+});
+
+it('clears only the search results with Select none', async () => {
+  const services = await openPicker(tripod, flash, buildGear({ name: 'Flash trigger' }));
+  await press('Select all');
+  typeInto('Search gear', 'flash');
+
+  await press('Select none');
+  await press('Add 1 item');
+
+  expect(await saveKit(services)).toMatchObject([{ name: 'Tripod' }]);
+});

@@ -20,6 +20,7 @@ import { useGearFlag } from '../../hooks/useGearFlag';
 import { useGearSearch } from '../../hooks/useGearSearch';
 import { returnGear } from '../../navigation/returnGear';
 import type { ScreenProps } from '../../navigation/routes';
+import { SelectAllBar } from './SelectAllBar';
 
 const GearChoice = ({ gear, isChosen, onPress }: { gear: GearItem; isChosen: boolean; onPress(): void }) => {
   const { flag, flagText } = useGearFlag(gear.id);
@@ -88,6 +89,13 @@ export const GearPickerScreen = ({ navigation, route }: ScreenProps<'GearPicker'
         <View className="px-4">
           <SearchField {...searchFieldProps} />
         </View>
+      )}
+      {choices.length > 1 && (
+        <SelectAllBar
+          gearIds={choices.map((gear) => gear.id)}
+          chosenIds={chosenIds}
+          onChange={setChosenIds}
+        />
       )}
       {choices.length > 0 && (
         <GearList
