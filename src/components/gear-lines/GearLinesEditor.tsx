@@ -68,14 +68,16 @@ export const GearLinesEditor = ({ screenName, lines, savedItems = [], emptyMessa
           onPress={() => navigation.navigate('DescribeGear', { returnTo: screenName })}
         />
       </ButtonRow>
-      {describedLines.map((line) => (
-        <GearLineRow
-          key={line.gearId}
-          line={line}
-          onPress={() => setOpenGearId(line.gearId)}
-          onRemove={() => removeLine(line)}
-        />
-      ))}
+      <View className="pt-2">
+        {describedLines.map((line) => (
+          <GearLineRow
+            key={line.gearId}
+            line={line}
+            onPress={() => setOpenGearId(line.gearId)}
+            onRemove={() => removeLine(line)}
+          />
+        ))}
+      </View>
       {openLine && (
         <Sheet
           title={openLine.name}

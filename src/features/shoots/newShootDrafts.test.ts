@@ -18,16 +18,16 @@ it.each([
   });
 });
 
-it('starts the next stop 30 minutes after the end, with the same length', () => {
-  const { records, shootId } = buildShootRecords({
-    start: '2027-06-01T09:00:00.000Z',
-    end: '2027-06-01T10:00:00.000Z',
-  });
+it.each([
+  ['30 minutes after the end', '08:00', '10:30', '11:30'],
+  ['now if that is later', '12:00', '12:00', '13:00'],
+])('starts the next stop %s, with the same length', (_description, now, expectedStart, expectedEnd) => {
+  const getUtcTime = (time) => `2027-06-01T${time}:00.000Z`;
+  const { records, shootId } = buildShootRecords({ start: getUtcTime('09:00'), end: getUtcTime('10:00') });
 
-  expect(getNextStopDraft(records, shootId)).toMatchObject({
-    start: '2027-06-01T10:30:00.000Z',
-    end: '2027-06-01T11:30:00.000Z',
-  });
+  const draft = getNextStopDraft(records, shootId, new Date(getUtcTime(now)));
+
+  expect(draft).toMatchObject({ start: getUtcTime(expectedStart), end: getUtcTime(expectedEnd) });
 });
 
 it("gives the next stop the client and list, and none of the location's details", () => {
@@ -36,7 +36,7 @@ it("gives the next stop the client and list, and none of the location's details"
     { name: 'Battery', quantity: 4 },
   );
 
-  expect(getNextStopDraft(records, shootId)).toMatchObject({
+  expect(getNextStopDraft(records, shootId, new Date())).toMatchObject({
     clientName: 'Northline',
     lines: [{ gearId: gear[0].id, quantity: 4 }],
     title: '',

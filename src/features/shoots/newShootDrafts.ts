@@ -35,11 +35,11 @@ export function getShootCopyDraft(records: RecordReader, shootId: string, now: D
   return copyDraft(records, draft, start);
 }
 
-/** The shoot's client and list at another location, `TRAVEL_MINUTES` after its end. */
-export function getNextStopDraft(records: RecordReader, shootId: string): ShootDraft {
+/** The shoot's client and list at another location, `TRAVEL_MINUTES` after its end or now, whichever is later. */
+export function getNextStopDraft(records: RecordReader, shootId: string, now: Date): ShootDraft {
   const draft = getShootDraft(records, shootId);
   return {
-    ...copyDraft(records, draft, addMinutes(draft.end, TRAVEL_MINUTES)),
+    ...copyDraft(records, draft, max([addMinutes(draft.end, TRAVEL_MINUTES), now])),
     title: '',
     address: null,
     lockboxCode: null,

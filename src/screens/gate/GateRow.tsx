@@ -22,6 +22,7 @@ export const GateRow = ({ item }: { item: ShootItem }) => {
         // In `trailing` the box would wrap below the text with the badge. Screen readers get the row alone.
         <Pressable
           aria-hidden
+          accessible={false}
           tabIndex={-1}
           className="w-12 items-end justify-center self-stretch active:opacity-50"
           onPress={() => rowProps.onPress()}

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
+import { AddressSection } from '../../components/address-section/AddressSection';
 import { AppText } from '../../components/app-text/AppText';
 import { LinkRow } from '../../components/link-row/LinkRow';
 import { SectionTitle } from '../../components/section-title/SectionTitle';
@@ -11,7 +12,6 @@ import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
-import { AddressSection } from '../on-site/AddressSection';
 
 /** Where to start looking for a missing item. */
 export const LastPackedSection = ({ flag }: { flag: FlagEvent }) => {

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
+import { AddressSection } from '../../components/address-section/AddressSection';
 import { AppText } from '../../components/app-text/AppText';
 import { Button } from '../../components/button/Button';
 import { IconButton } from '../../components/icon-button/IconButton';
@@ -20,7 +21,6 @@ import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { openShootScreen } from '../../navigation/openShootScreen';
 import { useTheme } from '../../theme/theme';
-import { AddressSection } from './AddressSection';
 import { LockboxPanel } from './LockboxPanel';
 
 const RECORDING_TITLE = (

@@ -45,7 +45,7 @@ export const ShootActions = ({ shoot, hasItems }: { shoot: Shoot; hasItems: bool
         <LinkRow
           icon={Route}
           title="Plan the next stop"
-          detail="Same client and gear, right after this one"
+          detail="Same client and gear"
           onPress={() => navigation.navigate('ShootEditor', { afterShootId: shootId })}
         />
       )}

@@ -36,7 +36,7 @@ import { useShootGear } from './useShootGear';
 function getInitialDraft(records: RecordReader, params: RouteParams['ShootEditor'], now: Date): ShootDraft {
   if (params?.shootId) return getShootDraft(records, params.shootId);
   if (params?.copyOfShootId) return getShootCopyDraft(records, params.copyOfShootId, now);
-  if (params?.afterShootId) return getNextStopDraft(records, params.afterShootId);
+  if (params?.afterShootId) return getNextStopDraft(records, params.afterShootId, now);
   if (params?.kitId) return createShootDraftFromKit(records, params.kitId, now);
   return createEmptyShootDraft(now);
 }

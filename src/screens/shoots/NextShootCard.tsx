@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
 import { Meter } from '../../components/meter/Meter';
@@ -13,27 +14,37 @@ import { useReadiness } from '../../hooks/useReadiness';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 
-/** Subscribes alone, so that a toggle on Pack does not render the card under it. */
-const CardProgress = ({ shoot, warning }: { shoot: Shoot; warning: string }) => {
+type FrameProps = { shoot: Shoot; label: string; warning: string; children: ReactNode };
+
+/** Subscribes to the progress alone, so that a toggle on Pack does not render `children`. */
+const CardFrame = ({ shoot, label, warning, children }: FrameProps) => {
+  const navigation = useAppNavigation();
   const { value, total, unitLabel } = useRecords((records) =>
     getShootProgress(shoot, listShootItems(records, shoot.id)),
   );
   const progress = total === 0 ? 'No items yet' : `${value}/${total} ${unitLabel}`;
   return (
-    <>
-      <Meter value={value} total={total} label={progress} />
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <AppText variant="caption">{progress}</AppText>
-        <AppText variant="caption" tone="warning">
-          {warning}
-        </AppText>
-      </View>
-    </>
+    <Pressable
+      role="button"
+      aria-label={joinDetails(label, progress, warning)}
+      className="active:opacity-60"
+      onPress={() => navigation.navigate('ShootDetail', { shootId: shoot.id })}
+    >
+      <Viewfinder className="gap-2 p-5">
+        {children}
+        <Meter value={value} total={total} label={progress} />
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <AppText variant="caption">{progress}</AppText>
+          <AppText variant="caption" tone="warning">
+            {warning}
+          </AppText>
+        </View>
+      </Viewfinder>
+    </Pressable>
   );
 };
 
 export const NextShootCard = ({ shoot, now }: { shoot: Shoot; now: Date }) => {
-  const navigation = useAppNavigation();
   const { dates } = useServices();
   const { flaggedItemIds, doubleBookedItemIds } = useReadiness(shoot);
   const warning = joinDetails(
@@ -41,36 +52,24 @@ export const NextShootCard = ({ shoot, now }: { shoot: Shoot; now: Date }) => {
     doubleBookedItemIds.length > 0 && `${doubleBookedItemIds.length} double-booked`,
   );
   const startText = `${dates.formatDay(shoot.start, now)} ${dates.formatTime(shoot.start)}`;
+  const label = joinDetails(`Next shoot: ${shoot.title}`, startText, SHOOT_STATE_LABELS[shoot.state]);
 
   return (
-    <Pressable
-      role="button"
-      aria-label={joinDetails(
-        `Next shoot: ${shoot.title}`,
-        startText,
-        SHOOT_STATE_LABELS[shoot.state],
-        warning,
-      )}
-      className="active:opacity-60"
-      onPress={() => navigation.navigate('ShootDetail', { shootId: shoot.id })}
-    >
-      <Viewfinder className="gap-2 p-5">
-        <View className="flex-row items-center gap-2">
-          <AppText variant="caption" tone="muted" className="flex-1 uppercase">
-            Next · {startText}
+    <CardFrame shoot={shoot} label={label} warning={warning}>
+      <View className="flex-row items-center gap-2">
+        <AppText variant="caption" tone="muted" className="flex-1 uppercase">
+          Next · {startText}
+        </AppText>
+        <ShootBadge shoot={shoot} />
+      </View>
+      <View>
+        <NameTitle name={shoot.title} numberOfLines={2} />
+        {shoot.clientName ? (
+          <AppText tone="muted" numberOfLines={1}>
+            {shoot.clientName}
           </AppText>
-          <ShootBadge shoot={shoot} />
-        </View>
-        <View>
-          <NameTitle name={shoot.title} numberOfLines={2} />
-          {shoot.clientName ? (
-            <AppText tone="muted" numberOfLines={1}>
-              {shoot.clientName}
-            </AppText>
-          ) : null}
-        </View>
-        <CardProgress shoot={shoot} warning={warning} />
-      </Viewfinder>
-    </Pressable>
+        ) : null}
+      </View>
+    </CardFrame>
   );
 };

@@ -97,3 +97,11 @@ describe('search', () => {
     expect(screen.getByText('No results')).toBeOnTheScreen();
   });
 });
+
+it("reads out the next shoot's progress", async () => {
+  const [tripod, shoot] = [buildGear(), buildShoot()];
+
+  await renderApp([tripod, shoot, buildShootItem(shoot, tripod)]);
+
+  expect(screen.getByRole('button', { name: /^Next shoot: .*0\/1 packed$/ })).toBeOnTheScreen();
+});

@@ -13,7 +13,7 @@ import { useServices } from '../../hooks/useServices';
 import { ContinuationSheet } from './ContinuationSheet';
 
 /** The ways to take the bag of a finished shoot straight to another gate. */
-export const CarryOverOffers = ({ shoot }: { shoot: Shoot }) => {
+export const CarryOverOffers = ({ shoot, className }: { shoot: Shoot; className: string }) => {
   const carryOver = useCarryOver();
   const { dates } = useServices();
   const now = useNow();
@@ -23,7 +23,7 @@ export const CarryOverOffers = ({ shoot }: { shoot: Shoot }) => {
   if (!isOffered) return null;
 
   return (
-    <View className="-mt-3 mb-1">
+    <View className={className}>
       {nextShoot && (
         <LinkRow
           icon={Backpack}

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/app-text/AppText';
 import { Confetti } from '../../components/confetti/Confetti';
-import { ScrollContent } from '../../components/screen/ScrollContent';
 import { Viewfinder } from '../../components/viewfinder/Viewfinder';
 import { useAccountState } from '../../hooks/useAccount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -17,7 +16,7 @@ export const Celebration = ({ itemCount }: { itemCount: number }) => {
   useEffect(() => haptics.play('success'), [haptics]);
 
   return (
-    <ScrollContent>
+    <>
       <Confetti />
       <View className="items-center gap-2">
         <AppText role="heading" variant="figure" className="uppercase">
@@ -33,6 +32,6 @@ export const Celebration = ({ itemCount }: { itemCount: number }) => {
           <AppText tone="muted">{cleanRunCount === 1 ? 'clean run' : 'clean runs'}</AppText>
         </Viewfinder>
       </View>
-    </ScrollContent>
+    </>
   );
 };

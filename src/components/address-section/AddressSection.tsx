@@ -1,12 +1,12 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { View } from 'react-native';
-import { AppText } from '../../components/app-text/AppText';
-import { Button } from '../../components/button/Button';
-import { ButtonRow } from '../../components/button-row/ButtonRow';
-import { SectionTitle } from '../../components/section-title/SectionTitle';
-import { showErrorToast, showToast } from '../../components/toast/toast';
 import { useServices } from '../../hooks/useServices';
+import { AppText } from '../app-text/AppText';
+import { Button } from '../button/Button';
+import { ButtonRow } from '../button-row/ButtonRow';
+import { SectionTitle } from '../section-title/SectionTitle';
+import { showErrorToast, showToast } from '../toast/toast';
 
 export const AddressSection = ({ address }: { address: string | null }) => {
   const { externalApps } = useServices();
