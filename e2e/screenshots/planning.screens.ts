@@ -8,6 +8,7 @@ import {
   buildShootItem,
   getTimeFromNow,
 } from '../../test/builders';
+import { buildShootWithItems, RETURNED } from '../../test/buildShootWithItems';
 import {
   findControl,
   findText,
@@ -142,4 +143,41 @@ test('very long names and many warnings', async ({ page }) => {
   await captureScreen(page, 'kits-long-names');
   await press(page, /^Northline/);
   await captureScreen(page, 'kit-editor-long-names');
+});
+
+test('a long list with a shoot that runs late', async ({ page }) => {
+  const getTimes = (hours: number) => ({ start: getTimeFromNow(hours), end: getTimeFromNow(hours + 2) });
+  const listings = Array.from({ length: 12 }, (_, index) =>
+    buildShoot({
+      title: `${index + 10} Maple Court`,
+      state: index > 2 ? 'done' : 'planned',
+      ...getTimes(60 - index * 24),
+    }),
+  );
+  const lateShoot = buildShoot({ title: 'Lee wedding', state: 'on_site', ...getTimes(-3) });
+  await signIn(page, await TestAccount.create([...listings, lateShoot]));
+  await captureScreen(page, 'shoots-overrun');
+  await typeInto(page, 'Search shoots', 'maple');
+  await captureScreen(page, 'shoots-search');
+  await typeInto(page, 'Search shoots', 'birch');
+  await captureScreen(page, 'shoots-no-results');
+});
+
+test('the stops of one day', async ({ page }) => {
+  const { shoot, gear, changes } = buildShootWithItems({ state: 'done' }, { name: 'Tripod', ...RETURNED });
+  const nextShoot = buildShoot({ title: '7 Maple Court', start: shoot.fields.end, end: getTimeFromNow(9) });
+  const spareGear = ['Flash', 'Reflector'].map((name) => buildGear({ name, category: 'lighting' }));
+  await signIn(
+    page,
+    await TestAccount.create([...changes, ...spareGear, nextShoot, buildShootItem(nextShoot, gear[0])]),
+  );
+  await openShoot(page, '7 Maple Court');
+  await captureScreen(page, 'shoot-detail-same-bag');
+  await press(page, /^Plan the next stop/);
+  await captureScreen(page, 'shoot-editor-next-stop');
+  await scrollTo(page, 'Remove Tripod');
+  await captureScreen(page, 'shoot-editor-items');
+  await press(page, 'Add gear');
+  await press(page, 'Select all');
+  await captureScreen(page, 'gear-picker-all-selected');
 });
