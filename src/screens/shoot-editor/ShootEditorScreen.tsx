@@ -75,12 +75,7 @@ export const ShootEditorScreen = ({ navigation, route }: ScreenProps<'ShootEdito
       actions={<Button label="Save shoot" variant="primary" onPress={save} />}
     >
       <ScrollContent className="gap-4">
-        <FormTextField
-          control={control}
-          name="title"
-          label="Title"
-          placeholder="Leave empty to use the address"
-        />
+        <FormTextField control={control} name="title" label="Title" placeholder="Defaults to the address" />
         <ClientField control={control} name="clientName" />
         <TimeFields control={control} />
         <KitChoices control={control} {...kitProps} />
