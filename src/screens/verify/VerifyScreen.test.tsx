@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildGear, buildShoot, buildShootItem } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
 import { advanceTime, openShoot, press, renderApp, typeInto, waitForSync } from '../../../test/renderApp';
@@ -228,7 +228,7 @@ describe('the camera', () => {
     expect(services.externalApps.openSettings).toHaveBeenCalled();
 
     services.camera.access = 'granted';
-    services.lifecycle.emit(true);
+    await act(async () => services.lifecycle.emit(true));
     await advanceTime(50);
 
     expect(queryButton('Take photo')).toBeOnTheScreen();
