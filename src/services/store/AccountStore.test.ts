@@ -294,3 +294,13 @@ describe('unreadable values', () => {
     expect(listNames(openTestStore(provider))).toEqual(['Drone']);
   });
 });
+
+it('reads no gear from storage to list the shoots', async () => {
+  await openStoreWithGear();
+  const readValue = jest.spyOn(provider.valuesByName.get(`account-${TEST_USER.id}`), 'get');
+
+  openTestStore(provider).records.list('shoot');
+
+  expect(readValue).toHaveBeenCalled();
+  expect(readValue).not.toHaveBeenCalledWith(expect.stringContaining(gear.id));
+});

@@ -162,10 +162,10 @@ export class AccountStore {
   }
 
   private completePull({ since, entries, nextCursor, user, receivedAt, acknowledgedWriteIds }: Pull): void {
-    // A cursor that was cleared during the pull stays cleared.
-    const cursor = this.cursor === since ? nextCursor : null;
     if (since === null) this.loadActiveRecords();
     else for (const { entity, id, record } of entries) this.tables.set(entity, id, record);
+    // A cursor that was cleared during the pull stays cleared.
+    const cursor = this.cursor === since ? nextCursor : null;
     this.setCheckpoint({ cursor, user, lastSyncedAt: receivedAt });
     for (const writeId of acknowledgedWriteIds) this.queue.remove(writeId);
   }
@@ -192,9 +192,9 @@ export class AccountStore {
   }
 
   private loadActiveRecords(): void {
-    this.tables.clear();
+    const readActive = this.recordStorage.createActiveReader();
     this.loadedShootIds.clear();
-    this.loadStoredEntries(this.recordStorage.readActive());
+    this.tables.reset((entity) => this.loadStoredEntries(readActive(entity)));
   }
 
   private loadArchivedItems(shootId: string): void {

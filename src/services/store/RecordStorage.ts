@@ -31,6 +31,14 @@ function readEntry(storage: KeyValueStorage, key: string): RecordEntry {
   return { entity, id, record: record?.id === id ? record : undefined };
 }
 
+/** Leaves out the keys that have no value. */
+function readStoredEntries(storage: KeyValueStorage, keys: string[]): RecordEntry[] {
+  return keys.flatMap((key) => {
+    const entry = readEntry(storage, key);
+    return entry.record || storage.get(key) !== undefined ? entry : [];
+  });
+}
+
 function groupByShoot(itemEntries: RecordEntry[]): Map<string, ShootItem[]> {
   const itemsByShootId = new Map<string, ShootItem[]>();
   for (const { record } of itemEntries) {
@@ -53,9 +61,19 @@ export class RecordStorage {
     private readonly openArchive: () => KeyValueStorage,
   ) {}
 
-  /** Reads everything except the archive. An unreadable record has an entry without `record`. */
-  readActive(): RecordEntry[] {
-    return listKeysWithPrefix(this.storage, RECORD_PREFIX).map((key) => readEntry(this.storage, key));
+  /**
+   * Returns a function that reads one entity's records outside the archive, among those stored now. An
+   * unreadable record has an entry without `record`.
+   */
+  createActiveReader(): (entity: EntityName) => RecordEntry[] {
+    const keys = this.storage.listKeys();
+    return (entity) => {
+      const prefix = getRecordKey(entity, '');
+      return readStoredEntries(
+        this.storage,
+        keys.filter((key) => key.startsWith(prefix)),
+      );
+    };
   }
 
   /** An unreadable item, or an unreadable index, has an entry without `record`. */
@@ -64,11 +82,10 @@ export class RecordStorage {
     const itemIds = this.readItemIndex(shootId);
     if (!itemIds) return [{ entity: 'shootItem', id: shootId, record: undefined }];
     // A tombstone does not name its shoot, so the index keeps the ids of deleted items.
-    return itemIds.flatMap((id) => {
-      const key = getRecordKey('shootItem', id);
-      const entry = readEntry(archive, key);
-      return entry.record || archive.get(key) !== undefined ? entry : [];
-    });
+    return readStoredEntries(
+      archive,
+      itemIds.map((id) => getRecordKey('shootItem', id)),
+    );
   }
 
   /**

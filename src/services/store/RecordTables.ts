@@ -40,21 +40,27 @@ const getChildGroupKey = (entity: EntityName, fieldName: string, parentId: strin
 /** In-memory records, indexed by entity and by parent. Setting a record costs the same at any size. */
 export class RecordTables implements RecordReader {
   private readonly groups = new Map<string, RecordGroup>();
+  private readonly loadedEntities = new Set<EntityName>();
+  private loadEntity: ((entity: EntityName) => void) | undefined;
 
   get<Entity extends EntityName>(entity: Entity, id: string) {
+    this.ensureLoaded(entity);
     return this.groups.get(entity)?.get(id) as EntityRecord<Entity> | undefined;
   }
 
   list<Entity extends EntityName>(entity: Entity) {
+    this.ensureLoaded(entity);
     return this.listGroup<Entity>(entity);
   }
 
   listBy<Entity extends ChildEntity>(entity: Entity, fieldName: ParentFieldName<Entity>, parentId: string) {
+    this.ensureLoaded(entity);
     return this.listGroup<Entity>(getChildGroupKey(entity, fieldName, parentId));
   }
 
   /** An `undefined` record removes the id. */
   set(entity: EntityName, id: string, record: EntityRecord | undefined): void {
+    this.ensureLoaded(entity);
     const indexedRecord = record ?? this.get(entity, id);
     if (!indexedRecord) return;
     this.getOrCreateGroup(entity).set(id, record);
@@ -66,8 +72,17 @@ export class RecordTables implements RecordReader {
     }
   }
 
-  clear(): void {
+  /** Empties the tables. `loadEntity` fills one on its first use, so start-up reads only what it shows. */
+  reset(loadEntity: (entity: EntityName) => void): void {
     this.groups.clear();
+    this.loadedEntities.clear();
+    this.loadEntity = loadEntity;
+  }
+
+  private ensureLoaded(entity: EntityName): void {
+    if (this.loadedEntities.has(entity)) return;
+    this.loadedEntities.add(entity);
+    this.loadEntity?.(entity);
   }
 
   private listGroup<Entity extends EntityName>(key: string) {
