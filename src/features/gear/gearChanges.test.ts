@@ -7,6 +7,7 @@ import {
   buildShoot,
   buildShootItem,
 } from '../../../test/builders';
+import { buildShootRecords } from '../../../test/buildShootWithItems';
 import { RuleError } from '../records/RuleError';
 import { deleteGear, updateGear } from './gearChanges';
 
@@ -45,4 +46,13 @@ it('deletes kit items and flags with the gear, and keeps it on shoots', () => {
 
   expect([...records.list('kitItem'), ...records.list('flagEvent')]).toEqual([]);
   expect(records.listBy('shootItem', 'shootId', shoot.id)).toHaveLength(1);
+});
+
+it('applies a new high-value setting to a shoot that is already planned', () => {
+  const { records, apply, gear, getItem } = buildShootRecords({}, { name: 'Lens' });
+  const { id, fields } = gear[0];
+
+  apply(updateGear(records, id, fields, { ...fields, highValue: true }));
+
+  expect(getItem().highValue).toBe(true);
 });

@@ -1,6 +1,7 @@
 import { createRecord, deleteRecord, pickChangedFields, updateRecordIfChanged } from '../records/changes';
 import { requireRecord } from '../records/requireRecord';
 import type { CreateFields, RecordChange, RecordReader } from '../records/types';
+import { setHighValueOnShoots } from '../shoots/shootChanges';
 
 export type GearFields = CreateFields<'gearItem'>;
 
@@ -27,7 +28,10 @@ export function updateGear(
   after: GearFields,
 ): RecordChange[] {
   requireRecord(records, 'gearItem', gearId);
-  return updateRecordIfChanged('gearItem', gearId, pickChangedFields(before, after));
+  return [
+    ...updateRecordIfChanged('gearItem', gearId, pickChangedFields(before, after)),
+    ...(after.highValue === before.highValue ? [] : setHighValueOnShoots(records, gearId, after.highValue)),
+  ];
 }
 
 /** The deletion cascades to kit items and flags. Shoots keep their snapshots. */

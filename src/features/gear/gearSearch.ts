@@ -1,28 +1,11 @@
 import type { GearItem } from '../records/types';
 import { compareStrings } from '../text/text';
+import { createSearchIndex, type SearchIndex, searchItems } from '../text/textSearch';
 
-export type GearSearchIndex = { gear: GearItem; searchText: string }[];
+/** Indexes name, brand, model and serial, sorted by name. */
+export const createGearSearchIndex = (gearItems: readonly GearItem[]): SearchIndex<GearItem> =>
+  createSearchIndex(gearItems, ({ name, brand, model, serial }) => [name, brand, model, serial]).sort(
+    (first, second) => compareStrings(first.searchText, second.searchText),
+  );
 
-const foldText = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f-]/g, '')
-    .toLowerCase();
-
-/** Sorts by name and folds case, accents and dashes once, so that a keystroke only scans strings. */
-export const createGearSearchIndex = (gearItems: readonly GearItem[]): GearSearchIndex =>
-  gearItems
-    .map((gear) => ({
-      gear,
-      searchText: foldText([gear.name, gear.brand, gear.model, gear.serial].join('\n')),
-    }))
-    .sort((first, second) => compareStrings(first.searchText, second.searchText));
-
-/** Returns the gear whose name, brand, model or serial contains every word of `query`. */
-export function searchGear(index: GearSearchIndex, query: string): GearItem[] {
-  let matches = index;
-  for (const word of foldText(query).match(/\S+/g) ?? []) {
-    matches = matches.filter((entry) => entry.searchText.includes(word));
-  }
-  return matches.map((entry) => entry.gear);
-}
+export const searchGear = searchItems<GearItem>;

@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { Shoot } from '../records/types';
 import { compareStrings } from '../text/text';
 
