@@ -9,6 +9,7 @@ import type { Kit } from '../../features/records/types';
 import { formatCount, joinDetails } from '../../features/text/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecords } from '../../hooks/useRecords';
+import { isTextLarge } from '../../theme/textScale';
 
 export const KitCard = ({ kit }: { kit: Kit }) => {
   const navigation = useAppNavigation();
@@ -16,6 +17,8 @@ export const KitCard = ({ kit }: { kit: Kit }) => {
   const categories = useRecords((records) => listKitCategories(records, kit.id));
   const detail = joinDetails(formatCount(itemCount, 'item'), kit.clientName);
   const flaggedLabel = flaggedCount > 0 && `${flaggedCount} flagged`;
+  const badge = flaggedLabel && <Badge isFilled label={flaggedLabel} tone="warning" />;
+  const isBadgeBelow = isTextLarge();
   return (
     <Pressable
       role="button"
@@ -32,12 +35,9 @@ export const KitCard = ({ kit }: { kit: Kit }) => {
             {detail}
           </AppText>
         </View>
-        {flaggedLabel ? (
-          <Badge isFilled label={flaggedLabel} tone="warning" />
-        ) : (
-          <Icon source={ChevronRight} tone="muted" />
-        )}
+        {badge && !isBadgeBelow ? badge : <Icon source={ChevronRight} tone="muted" />}
       </View>
+      {badge && isBadgeBelow ? <View className="flex-row">{badge}</View> : null}
       {categories.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5">
           {categories.map((category) => (
