@@ -7,17 +7,20 @@ const DEV_ONLY = {
   regex: '(^|/)(dev|test|e2e|bench)/',
   message: 'Production code imports nothing from dev/ or test/.',
 };
-const ICON_INDEX = {
-  regex: '^lucide-react-native$',
+const PACKAGE_INDEX = {
+  regex: '^(lucide-react-native|date-fns)$',
   allowTypeImports: true,
-  message: 'Import lucide-react-native/icons/<name>, because Metro would bundle every icon.',
+  message: 'Import lucide-react-native/icons/<name> or date-fns/<name>, because Metro bundles a whole index.',
 };
 
 const restrictImports = (files, ...patterns) => ({
   files,
   ignores: TEST_FILES,
   rules: {
-    '@typescript-eslint/no-restricted-imports': ['error', { patterns: [DEV_ONLY, ICON_INDEX, ...patterns] }],
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      { patterns: [DEV_ONLY, PACKAGE_INDEX, ...patterns] },
+    ],
   },
 });
 

@@ -1,5 +1,7 @@
 import type { InitialState, NavigationState } from '@react-navigation/native';
-import { endOfDay, isWithinInterval, startOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { isWithinInterval } from 'date-fns/isWithinInterval';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { Account } from '../services/session/Account';
 import { readJson, writeJson } from '../services/storage/KeyValueStorage';
 

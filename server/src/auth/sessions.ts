@@ -13,7 +13,7 @@ export type Session = typeof sessions.$inferSelect;
 
 const getExpiryTime = () => new Date(Date.now() + SESSION_LIFETIME_MS);
 
-export const createUnauthorizedError = () =>
+const createUnauthorizedError = () =>
   new ApiError(401, 'unauthorized', 'The bearer token is missing, unknown or expired');
 
 /** The app erases its copy of the account on this error. */

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
 import Download from 'lucide-react-native/icons/download';
 import { useRef } from 'react';
 import { createDataExport } from '../../features/account/createDataExport';
@@ -20,7 +20,7 @@ export const ExportDataRow = () => {
     if (!(await deviceLock.requestUnlock('Unlock to export your data'))) return;
     const now = new Date(getTime());
     await files.shareText({
-      fileName: `kitcall-data-${format(now, 'yyyy-MM-dd')}.json`,
+      fileName: `kitcall-data-${formatISO(now, { representation: 'date' })}.json`,
       mimeType: 'application/json',
       text: JSON.stringify(createDataExport(store.records, { ...user, cleanRunCount }, now), null, 2),
     });

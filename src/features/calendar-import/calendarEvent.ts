@@ -1,4 +1,8 @@
-import { addHours, max, parseISO, setHours, subDays } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { max } from 'date-fns/max';
+import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
+import { subDays } from 'date-fns/subDays';
 import { LIMITS } from '../../services/api/generated/constants';
 import type { components } from '../../services/api/generated/schema';
 import type { Shoot } from '../records/types';

@@ -1,4 +1,4 @@
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 import { compareStrings } from '../text/text';
 import { type CalendarEvent, getEventTimes } from './calendarEvent';
 

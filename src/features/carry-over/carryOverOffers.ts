@@ -1,4 +1,7 @@
-import { addHours, endOfDay, isAfter, max } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { endOfDay } from 'date-fns/endOfDay';
+import { isAfter } from 'date-fns/isAfter';
+import { max } from 'date-fns/max';
 import { LIMITS } from '../../services/api/generated/constants';
 import type { RecordReader, Shoot } from '../records/types';
 import { hasReachedState, listShootItems } from '../shoots/shootState';

@@ -33,7 +33,7 @@ export type ImportPlan = {
   currencyMarks: string[];
 };
 
-export const getHeaders = (table: CsvTable): string[] => table.rows[0]?.cells ?? [];
+const getHeaders = (table: CsvTable): string[] => table.rows[0]?.cells ?? [];
 
 export const detectImportOptions = (table: CsvTable): ImportOptions => ({
   mapping: detectMapping(getHeaders(table)),

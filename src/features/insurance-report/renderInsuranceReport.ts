@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { CATEGORY_LABELS, groupByCategory, sortGearForDisplay } from '../gear/categories';
 import { findActiveFlag, formatFlagLabel, listFlagHistory } from '../gear/gearStatus';
 import type { MoneyFormatter } from '../money/createMoneyFormatter';

@@ -1,4 +1,8 @@
-import { addMinutes, setHours, startOfDay, subDays, subHours } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import type { DateFormatter } from '../dates/createDateFormatter';
 import { listBlockingItems } from '../packing/packingChanges';
 import type { RecordReader, Shoot } from '../records/types';

@@ -1,11 +1,9 @@
-import {
-  addDays,
-  addMilliseconds,
-  addMinutes,
-  differenceInCalendarDays,
-  differenceInMilliseconds,
-  max,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { max } from 'date-fns/max';
 import { requireRecord } from '../records/requireRecord';
 import type { RecordReader } from '../records/types';
 import { createEmptyShootDraft, getShootDraft, mergeKitLines, type ShootDraft } from './shootDraft';

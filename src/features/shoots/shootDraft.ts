@@ -1,4 +1,5 @@
-import { addHours, startOfHour } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
 import { LIMITS } from '../../services/api/generated/constants';
 import { appendLines, type GearLine, pickLineSettings } from '../gear/gearLines';
 import { requireRecord } from '../records/requireRecord';

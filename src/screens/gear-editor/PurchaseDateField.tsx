@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { View } from 'react-native';
 import { Button } from '../../components/button/Button';
@@ -10,7 +11,7 @@ type Props = { value: string | null; error?: string; onChange(value: string | nu
 
 export const PurchaseDateField = ({ value, error, onChange }: Props) => {
   const { getTime } = useServices();
-  const setDate = (date: Date | number) => onChange(format(date, 'yyyy-MM-dd'));
+  const setDate = (date: Date | number) => onChange(formatISO(date, { representation: 'date' }));
   if (value === null)
     return <Button label="Add purchase date" icon={CalendarPlus} onPress={() => setDate(getTime())} />;
   return (

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
 import { useRef, useState } from 'react';
 import { useConfirm } from '../../components/confirm-dialog/ConfirmProvider';
 import { showErrorToast } from '../../components/toast/toast';
@@ -61,7 +61,7 @@ export function useShareReport() {
       setStep({ label: 'Making the PDF' });
       const createdAt = new Date(getTime());
       await files.sharePdf({
-        fileName: `kitcall-insurance-report-${format(createdAt, 'yyyy-MM-dd')}.pdf`,
+        fileName: `kitcall-insurance-report-${formatISO(createdAt, { representation: 'date' })}.pdf`,
         html: renderInsuranceReport(records, {
           ownerEmail,
           createdAt,

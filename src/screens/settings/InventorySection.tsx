@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -26,7 +26,7 @@ export const InventorySection = () => {
     isSharing.current = true;
     try {
       await files.shareText({
-        fileName: `kitcall-gear-${format(getTime(), 'yyyy-MM-dd')}.csv`,
+        fileName: `kitcall-gear-${formatISO(getTime(), { representation: 'date' })}.csv`,
         mimeType: 'text/csv',
         text: exportGearCsv(records, currency),
       });

@@ -1,4 +1,5 @@
-import { addMilliseconds, differenceInMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { type Control, useController } from 'react-hook-form';
 import { DateTimeField } from '../../components/date-time-field/DateTimeField';
 import type { ShootDraft } from '../../features/shoots/shootDraft';
