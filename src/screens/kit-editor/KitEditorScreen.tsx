@@ -85,12 +85,7 @@ export const KitEditorScreen = ({ navigation, route }: ScreenProps<'KitEditor'>)
       actions={<Button label="Save kit" variant="primary" onPress={saveThen(navigation.goBack)} />}
     >
       <ScrollContent className="gap-4">
-        <FormTextField
-          control={control}
-          name="name"
-          label="Kit name"
-          placeholder="Real estate, wedding, drone..."
-        />
+        <FormTextField control={control} name="name" label="Kit name" placeholder="Wedding, real estate..." />
         <ClientField control={control} name="clientName" />
         {!isHintDismissed && <EssentialsHint lines={lines.value} onDismiss={dismissHint} />}
         <GearLinesEditor
