@@ -9,5 +9,6 @@ const deriveId = (...keyParts: string[]) => createUuidV5(keyParts.join(':'), NAM
 export const getKitItemId = (kitId: string, gearId: string) => deriveId('kitItem', kitId, gearId);
 export const getShootItemId = (shootId: string, gearId: string) => deriveId('shootItem', shootId, gearId);
 export const getWrapFlagId = (shootItemId: string) => deriveId('flagEvent', shootItemId);
+export const getPreservedFlagId = (flagId: string, at: string) => deriveId('flagEvent', flagId, at);
 export const getImportedShootId = (userId: string, eventId: string) => deriveId('shoot', userId, eventId);
 export const ACCOUNT_SETTINGS_ID = deriveId('accountSettings');

@@ -1,7 +1,14 @@
-import { buildFlag, getTimeFromNow } from '../../../test/builders';
+import {
+  buildFlag,
+  buildGear,
+  buildRecords,
+  buildShoot,
+  buildShootItem,
+  getTimeFromNow,
+} from '../../../test/builders';
 import { buildShootRecords, RETURNED, VERIFIED } from '../../../test/buildShootWithItems';
 import { deleteGear } from '../gear/gearChanges';
-import { getGearStatus } from '../gear/gearStatus';
+import { getGearStatus, listFlagHistory } from '../gear/gearStatus';
 import { deleteRecord } from '../records/changes';
 import { getWrapFlagId } from '../records/naturalIds';
 import {
@@ -146,3 +153,21 @@ it('refuses every wrap action on a done shoot', () => {
   expect(() => markRestReturned(records, shootId)).toThrow('finished');
   expect(() => flagAtWrap(records, itemId, DAMAGED)).toThrow('finished');
 });
+
+it.each([
+  ['returned', (records, itemId) => markReturned(records, itemId), ['Earlier']],
+  ['flagged', (records, itemId) => flagAtWrap(records, itemId, DAMAGED), ['Scratched', 'Earlier']],
+])(
+  "keeps a deleted shoot's flag when the item of its restored copy is %s",
+  (_result, wrapItem, expectedNotes) => {
+    const [gear, shoot] = [buildGear(), buildShoot(WRAPPING)];
+    const item = buildShootItem(shoot, gear, { packed: true });
+    const { records, apply } = buildRecords(gear, shoot, item);
+    apply(flagAtWrap(records, item.id, { kind: 'damaged', note: 'Earlier', at: getTimeFromNow(-1) }));
+    apply([deleteRecord('shoot', shoot.id), shoot, item]);
+
+    apply(wrapItem(records, item.id));
+
+    expect(listFlagHistory(records, gear.id).map((flag) => flag.note)).toEqual(expectedNotes);
+  },
+);

@@ -1,6 +1,6 @@
 import { isCountInRange, UNWRAPPED_FIELDS } from '../packing/itemFields';
 import { createRecord, deleteRecord, updateRecord } from '../records/changes';
-import { getWrapFlagId } from '../records/naturalIds';
+import { getPreservedFlagId, getWrapFlagId } from '../records/naturalIds';
 import { requireRecord } from '../records/requireRecord';
 import { RuleError } from '../records/RuleError';
 import type { FlagEvent, RecordChange, RecordReader, ShootItem } from '../records/types';
@@ -12,15 +12,27 @@ export function startWrap(records: RecordReader, shootId: string): RecordChange[
   return shoot.state === 'wrapping' ? [] : [updateRecord('shoot', shootId, { state: 'wrapping' })];
 }
 
+/**
+ * An event that is imported again reuses the ids of its deleted shoot, whose flags live on. A flag under
+ * the id of an unflagged item is one of those, and is copied to an id that this wrap does not touch.
+ */
+function preserveEarlierFlag(records: RecordReader, item: ShootItem): RecordChange[] {
+  const flag = records.get('flagEvent', getWrapFlagId(item.id));
+  if (!flag || isFlaggedAtWrap(item)) return [];
+  const { id, ...fields } = flag;
+  return [createRecord('flagEvent', getPreservedFlagId(id, flag.at), fields)];
+}
+
 /** Always sends the flag's deletion, because another device may have created the flag. */
 function setUnflaggedResult(
   records: RecordReader,
   shootItemId: string,
   wrapResult: 'pending' | 'returned',
 ): RecordChange[] {
-  requireOpenItem(records, shootItemId);
+  const { item } = requireOpenItem(records, shootItemId);
   return [
     updateRecord('shootItem', shootItemId, { ...UNWRAPPED_FIELDS, wrapResult }),
+    ...preserveEarlierFlag(records, item),
     deleteRecord('flagEvent', getWrapFlagId(shootItemId)),
   ];
 }
@@ -47,6 +59,7 @@ function setFlaggedResult(records: RecordReader, shootItemId: string, details: F
   const { kind, note, count } = details;
   return [
     updateRecord('shootItem', item.id, { wrapResult: kind, wrapNote: note, flaggedCount: count }),
+    ...preserveEarlierFlag(records, item),
     createRecord('flagEvent', getWrapFlagId(item.id), {
       gearId: item.gearId,
       shootId: shoot.id,
