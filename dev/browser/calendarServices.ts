@@ -8,15 +8,15 @@ function openPopup(url: string, returnUrl: string): Promise<string | null> {
     const popup = window.open(url, '_blank', 'popup,width=460,height=640');
     if (!popup) throw new Error('The browser blocked the consent popup');
 
-    const finish = (redirectUrl: string | null) => {
+    const finishConsent = (redirectUrl: string | null) => {
       clearInterval(timer);
       removeEventListener('message', handleMessage);
       popup.close();
       resolve(redirectUrl);
     };
     const handleMessage = ({ source, data }: MessageEvent<string>) =>
-      source === popup && finish(returnUrl + data);
-    const timer = setInterval(() => popup.closed && finish(null), CLOSE_POLL_INTERVAL_MS);
+      source === popup && finishConsent(returnUrl + data);
+    const timer = setInterval(() => popup.closed && finishConsent(null), CLOSE_POLL_INTERVAL_MS);
     addEventListener('message', handleMessage);
   });
 }

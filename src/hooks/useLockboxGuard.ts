@@ -31,7 +31,7 @@ export function useLockboxGuard() {
 
   const restartTimer = () => setSecondsLeft(REVEAL_SECONDS);
 
-  async function reveal() {
+  async function revealCode() {
     try {
       const isUnlocked = await deviceLock.requestUnlock('Unlock to show the lockbox code');
       // A notification can open another screen while the prompt is showing.
@@ -41,5 +41,5 @@ export function useLockboxGuard() {
     }
   }
 
-  return { isRevealed, secondsLeft, restartTimer, toggle: () => (isRevealed ? hide() : void reveal()) };
+  return { isRevealed, secondsLeft, restartTimer, toggle: () => (isRevealed ? hide() : void revealCode()) };
 }

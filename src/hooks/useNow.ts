@@ -8,9 +8,9 @@ export function useNow(): Date {
   const { getTime, lifecycle } = useServices();
   const [now, setNow] = useState(() => new Date(getTime()));
   useEffect(() => {
-    const refresh = () => setNow(new Date(getTime()));
-    const timer = setInterval(refresh, REFRESH_INTERVAL_MS);
-    const unsubscribe = lifecycle.subscribe(refresh);
+    const refreshTime = () => setNow(new Date(getTime()));
+    const timer = setInterval(refreshTime, REFRESH_INTERVAL_MS);
+    const unsubscribe = lifecycle.subscribe(refreshTime);
     return () => {
       clearInterval(timer);
       unsubscribe();

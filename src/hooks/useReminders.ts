@@ -24,20 +24,20 @@ function useReminderSchedule(): void {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const reschedule = () =>
+    const scheduleReminders = () =>
       void reminders.replaceAll(
         areRemindersOn ? planReminders(store.records, new Date(getTime()), dates.formatTime) : [],
       );
-    const rescheduleSoon = () => {
+    const scheduleRemindersSoon = () => {
       clearTimeout(timer);
-      timer = setTimeout(reschedule, RESCHEDULE_DEBOUNCE_MS);
+      timer = setTimeout(scheduleReminders, RESCHEDULE_DEBOUNCE_MS);
     };
-    rescheduleSoon();
+    scheduleRemindersSoon();
     // Timers stop in the background, so leaving the app reschedules at once.
     const unsubscribeCallbacks = [
-      store.state.subscribe(rescheduleSoon),
-      reminders.permission.subscribe(rescheduleSoon),
-      lifecycle.subscribe(reschedule),
+      store.state.subscribe(scheduleRemindersSoon),
+      reminders.permission.subscribe(scheduleRemindersSoon),
+      lifecycle.subscribe(scheduleReminders),
     ];
     return () => {
       clearTimeout(timer);

@@ -27,7 +27,7 @@ export function useRequestForm<Values extends FieldValues>({
   // A busy button ignores taps, but the keyboard's return key does not.
   const isPending = useRef(false);
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isPending.current) return;
     isPending.current = true;
     setRequestError(undefined);
@@ -42,5 +42,13 @@ export function useRequestForm<Values extends FieldValues>({
   }
 
   const { isDirty, isSubmitting } = formState;
-  return { control, getValues, setFocus, isDirty, isSubmitting, requestError, submit: () => void submit() };
+  return {
+    control,
+    getValues,
+    setFocus,
+    isDirty,
+    isSubmitting,
+    requestError,
+    submit: () => void submitForm(),
+  };
 }

@@ -10,7 +10,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { epochMilliseconds } from '../database/columns.js';
+import { createEpochMillisecondsColumn } from '../database/columns.js';
 
 /** An account signs in with a password or with Apple, never both. */
 export const users = pgTable(
@@ -27,7 +27,7 @@ export const users = pgTable(
     /** Maintained by pushes, under this row's lock. Deleting a shoot does not lower it. */
     cleanRunCount: integer('clean_run_count').notNull().default(0),
     /** The greatest `synced_at` among this user's records and tombstones. */
-    lastSyncedAt: epochMilliseconds('last_synced_at').notNull().default(0),
+    lastSyncedAt: createEpochMillisecondsColumn('last_synced_at').notNull().default(0),
   },
   (table) => [
     // The email of a password account is unverified, so it must not block an Apple account that has the same one.
@@ -42,7 +42,7 @@ export const users = pgTable(
 );
 
 /** The owner column of every table that holds account data. Deleting the user deletes the rows. */
-export const ownerColumn = () =>
+export const createOwnerColumn = () =>
   uuid('owner_id')
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
@@ -51,7 +51,7 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text('token_hash').primaryKey(),
-    ownerId: ownerColumn(),
+    ownerId: createOwnerColumn(),
     createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
     expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
   },
@@ -66,7 +66,7 @@ export const deletedAccountTokens = pgTable('deleted_account_tokens', {
 export const passwordResetCodes = pgTable(
   'password_reset_codes',
   {
-    ownerId: ownerColumn(),
+    ownerId: createOwnerColumn(),
     codeHash: text('code_hash').notNull(),
     expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
   },
@@ -77,5 +77,5 @@ export const passwordResetCodes = pgTable(
 export const rateLimits = pgTable('rate_limits', {
   key: text('key').primaryKey(),
   points: integer('points').notNull().default(0),
-  expire: epochMilliseconds('expire'),
+  expire: createEpochMillisecondsColumn('expire'),
 });

@@ -9,4 +9,4 @@ export const isoTimestamp = customType<{ data: string; driverData: string }>({
 });
 
 /** Milliseconds since the Unix epoch. */
-export const epochMilliseconds = (name: string) => bigint(name, { mode: 'number' });
+export const createEpochMillisecondsColumn = (name: string) => bigint(name, { mode: 'number' });

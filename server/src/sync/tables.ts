@@ -15,8 +15,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { ownerColumn } from '../auth/tables.js';
-import { epochMilliseconds, isoTimestamp } from '../database/columns.js';
+import { createOwnerColumn } from '../auth/tables.js';
+import { createEpochMillisecondsColumn, isoTimestamp } from '../database/columns.js';
 import {
   ENTITY_NAMES,
   FLAG_KINDS,
@@ -34,18 +34,18 @@ export const wrapResult = pgEnum('wrap_result', WRAP_RESULTS);
 export const flagKind = pgEnum('flag_kind', FLAG_KINDS);
 
 /** The columns that every entity has besides its fields. `LiveRecord` documents them. */
-const syncColumns = () => ({
+const createSyncColumns = () => ({
   id: uuid('id').notNull(),
-  syncedAt: epochMilliseconds('synced_at').notNull(),
-  updatedAt: epochMilliseconds('updated_at').notNull(),
-  firstCreatedAt: epochMilliseconds('first_created_at').notNull(),
-  lastCreatedAt: epochMilliseconds('last_created_at').notNull(),
-  lastDeletedAt: epochMilliseconds('last_deleted_at'),
+  syncedAt: createEpochMillisecondsColumn('synced_at').notNull(),
+  updatedAt: createEpochMillisecondsColumn('updated_at').notNull(),
+  firstCreatedAt: createEpochMillisecondsColumn('first_created_at').notNull(),
+  lastCreatedAt: createEpochMillisecondsColumn('last_created_at').notNull(),
+  lastDeletedAt: createEpochMillisecondsColumn('last_deleted_at'),
   fieldUpdatedAt: jsonb('field_updated_at').$type<Record<string, number>>().notNull(),
 });
 
 /** A child references its owner through its parent, which saves one foreign key check for each row. */
-const childOwnerColumn = () => uuid('owner_id').notNull();
+const createChildOwnerColumn = () => uuid('owner_id').notNull();
 
 type KeyColumns = { ownerId: AnyPgColumn; id: AnyPgColumn; syncedAt: AnyPgColumn };
 
@@ -53,34 +53,34 @@ type KeyColumns = { ownerId: AnyPgColumn; id: AnyPgColumn; syncedAt: AnyPgColumn
  * The predicate holds for every row. It limits the index to queries that compare `column`: without it,
  * a lookup by id or a foreign key check can be planned as a scan of all the owner's rows in this index.
  */
-const ownerIndex = (name: string, ownerId: AnyPgColumn, column: AnyPgColumn) =>
+const createOwnerIndex = (name: string, ownerId: AnyPgColumn, column: AnyPgColumn) =>
   index(`${name}_index`)
     .on(ownerId, column)
     .where(sql`${column} is not null`);
 
-const syncIndexes = (tableName: string, table: KeyColumns) => [
+const createSyncIndexes = (tableName: string, table: KeyColumns) => [
   primaryKey({ columns: [table.ownerId, table.id] }),
-  ownerIndex(`${tableName}_synced`, table.ownerId, table.syncedAt),
+  createOwnerIndex(`${tableName}_synced`, table.ownerId, table.syncedAt),
 ];
 
-const parentKey = (name: string, columns: [AnyPgColumn, AnyPgColumn], parent: KeyColumns) => [
+const createParentKey = (name: string, columns: [AnyPgColumn, AnyPgColumn], parent: KeyColumns) => [
   foreignKey({ name: `${name}_fk`, columns, foreignColumns: [parent.ownerId, parent.id] }).onDelete(
     'cascade',
   ),
-  ownerIndex(name, ...columns),
+  createOwnerIndex(name, ...columns),
 ];
 
 export const accountSettings = pgTable(
   'account_settings',
-  { ownerId: ownerColumn(), ...syncColumns(), currency: text('currency').notNull() },
-  (table) => syncIndexes('account_settings', table),
+  { ownerId: createOwnerColumn(), ...createSyncColumns(), currency: text('currency').notNull() },
+  (table) => createSyncIndexes('account_settings', table),
 );
 
 export const gearItems = pgTable(
   'gear_items',
   {
-    ownerId: ownerColumn(),
-    ...syncColumns(),
+    ownerId: createOwnerColumn(),
+    ...createSyncColumns(),
     name: text('name').notNull(),
     brand: text('brand'),
     model: text('model'),
@@ -90,35 +90,38 @@ export const gearItems = pgTable(
     value: numeric('value', { precision: 12, scale: 3, mode: 'number' }),
     purchaseDate: date('purchase_date'),
   },
-  (table) => [...syncIndexes('gear_items', table), check('gear_items_name_check', sql`${table.name} <> ''`)],
+  (table) => [
+    ...createSyncIndexes('gear_items', table),
+    check('gear_items_name_check', sql`${table.name} <> ''`),
+  ],
 );
 
 export const kits = pgTable(
   'kits',
   {
-    ownerId: ownerColumn(),
-    ...syncColumns(),
+    ownerId: createOwnerColumn(),
+    ...createSyncColumns(),
     name: text('name').notNull(),
     clientName: text('client_name'),
     essentialsHintDismissed: boolean('essentials_hint_dismissed').notNull(),
   },
-  (table) => [...syncIndexes('kits', table), check('kits_name_check', sql`${table.name} <> ''`)],
+  (table) => [...createSyncIndexes('kits', table), check('kits_name_check', sql`${table.name} <> ''`)],
 );
 
 export const kitItems = pgTable(
   'kit_items',
   {
-    ownerId: childOwnerColumn(),
-    ...syncColumns(),
+    ownerId: createChildOwnerColumn(),
+    ...createSyncColumns(),
     kitId: uuid('kit_id').notNull(),
     gearId: uuid('gear_id').notNull(),
     quantity: smallint('quantity').notNull(),
     required: boolean('required').notNull(),
   },
   (table) => [
-    ...syncIndexes('kit_items', table),
-    ...parentKey('kit_items_kit', [table.ownerId, table.kitId], kits),
-    ...parentKey('kit_items_gear', [table.ownerId, table.gearId], gearItems),
+    ...createSyncIndexes('kit_items', table),
+    ...createParentKey('kit_items_kit', [table.ownerId, table.kitId], kits),
+    ...createParentKey('kit_items_gear', [table.ownerId, table.gearId], gearItems),
     check('kit_items_quantity_check', sql`${table.quantity} > 0`),
   ],
 );
@@ -126,8 +129,8 @@ export const kitItems = pgTable(
 export const shoots = pgTable(
   'shoots',
   {
-    ownerId: ownerColumn(),
-    ...syncColumns(),
+    ownerId: createOwnerColumn(),
+    ...createSyncColumns(),
     title: text('title').notNull(),
     clientName: text('client_name'),
     start: isoTimestamp('start_time').notNull(),
@@ -144,7 +147,7 @@ export const shoots = pgTable(
     createdAt: isoTimestamp('created_at').notNull(),
   },
   (table) => [
-    ...syncIndexes('shoots', table),
+    ...createSyncIndexes('shoots', table),
     check('shoots_time_check', sql`${table.end} > ${table.start}`),
   ],
 );
@@ -152,8 +155,8 @@ export const shoots = pgTable(
 export const shootItems = pgTable(
   'shoot_items',
   {
-    ownerId: childOwnerColumn(),
-    ...syncColumns(),
+    ownerId: createChildOwnerColumn(),
+    ...createSyncColumns(),
     shootId: uuid('shoot_id').notNull(),
     gearId: uuid('gear_id').notNull(),
     nameSnapshot: text('name_snapshot').notNull(),
@@ -171,8 +174,8 @@ export const shootItems = pgTable(
     flaggedCount: smallint('flagged_count').notNull(),
   },
   (table) => [
-    ...syncIndexes('shoot_items', table),
-    ...parentKey('shoot_items_shoot', [table.ownerId, table.shootId], shoots),
+    ...createSyncIndexes('shoot_items', table),
+    ...createParentKey('shoot_items_shoot', [table.ownerId, table.shootId], shoots),
     index('shoot_items_photo_index')
       .on(table.ownerId, table.verifiedPhotoPath)
       .where(sql`${table.verifiedPhotoPath} is not null`),
@@ -184,8 +187,8 @@ export const shootItems = pgTable(
 export const flagEvents = pgTable(
   'flag_events',
   {
-    ownerId: childOwnerColumn(),
-    ...syncColumns(),
+    ownerId: createChildOwnerColumn(),
+    ...createSyncColumns(),
     gearId: uuid('gear_id').notNull(),
     shootId: uuid('shoot_id'),
     shootTitleSnapshot: text('shoot_title_snapshot'),
@@ -197,28 +200,28 @@ export const flagEvents = pgTable(
     cleared: boolean('cleared').notNull(),
   },
   (table) => [
-    ...syncIndexes('flag_events', table),
-    ...parentKey('flag_events_gear', [table.ownerId, table.gearId], gearItems),
+    ...createSyncIndexes('flag_events', table),
+    ...createParentKey('flag_events_gear', [table.ownerId, table.gearId], gearItems),
   ],
 );
 
 export const tombstones = pgTable(
   'tombstones',
   {
-    ownerId: ownerColumn(),
+    ownerId: createOwnerColumn(),
     entity: entityName('entity').notNull(),
     id: uuid('id').notNull(),
-    syncedAt: epochMilliseconds('synced_at').notNull(),
-    updatedAt: epochMilliseconds('updated_at').notNull(),
+    syncedAt: createEpochMillisecondsColumn('synced_at').notNull(),
+    updatedAt: createEpochMillisecondsColumn('updated_at').notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.id, table.entity] }),
-    ownerIndex('tombstones_synced', table.ownerId, table.syncedAt),
+    createOwnerIndex('tombstones_synced', table.ownerId, table.syncedAt),
   ],
 );
 
 export const appliedWrites = pgTable(
   'applied_writes',
-  { ownerId: ownerColumn(), id: uuid('id').notNull() },
+  { ownerId: createOwnerColumn(), id: uuid('id').notNull() },
   (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
 );

@@ -21,9 +21,9 @@ const ADDRESS = '203.0.113.1';
 const OTHER_ADDRESS = '203.0.113.2';
 const WRONG_PASSWORD = 'not the password';
 
-const post = (path, body, { address = ADDRESS, client = anonymous } = {}) =>
+const postRequest = (path, body, { address = ADDRESS, client = anonymous } = {}) =>
   client.post(path).set('X-Forwarded-For', address).send(body);
-const logIn = ({ email }, password, options = {}) => post('/auth/login', { email, password }, options);
+const logIn = ({ email }, password, options = {}) => postRequest('/auth/login', { email, password }, options);
 
 /** Sends `count` requests at once, and returns their sorted statuses. */
 async function sendRepeatedly(count, createRequest) {
@@ -67,10 +67,10 @@ it('lets another user sign in from the same address', async () => {
 
 it('lets the owner reset the password past the limit', async () => {
   const { email } = await signUpAndExhaustAttempts();
-  await post('/auth/reset-code', { email }).expect(204);
+  await postRequest('/auth/reset-code', { email }).expect(204);
 
   const [code] = dependencies.printingMailer.listResetCodes(email);
-  await post('/auth/reset-password', { email, code, newPassword: PASSWORD }).expect(200);
+  await postRequest('/auth/reset-password', { email, code, newPassword: PASSWORD }).expect(200);
 });
 
 it('allows attempts again after the window', async () => {
@@ -125,12 +125,12 @@ it('limits sign-ins from one address across emails', async () => {
 
 it('limits sign-ups from one address', async () => {
   expect(
-    await sendRepeatedly(3, () => post('/auth/signup', { email: createEmail(), password: PASSWORD })),
+    await sendRepeatedly(3, () => postRequest('/auth/signup', { email: createEmail(), password: PASSWORD })),
   ).toEqual([200, 200, 429]);
 });
 
 it('limits requests for reset codes from one address', async () => {
-  expect(await sendRepeatedly(3, () => post('/auth/reset-code', { email: createEmail() }))).toEqual([
+  expect(await sendRepeatedly(3, () => postRequest('/auth/reset-code', { email: createEmail() }))).toEqual([
     204, 204, 429,
   ]);
 });
@@ -138,14 +138,16 @@ it('limits requests for reset codes from one address', async () => {
 it('limits wrong reset codes', async () => {
   const body = { email: createEmail(), code: 'AAAA-AAAA', newPassword: PASSWORD };
 
-  expect(await sendRepeatedly(4, () => post('/auth/reset-password', body))).toEqual([401, 401, 401, 429]);
+  expect(await sendRepeatedly(4, () => postRequest('/auth/reset-password', body))).toEqual([
+    401, 401, 401, 429,
+  ]);
 });
 
 it('limits wrong current passwords in a password change', async () => {
   const { client } = await signUp();
   const body = { currentPassword: WRONG_PASSWORD, newPassword: PASSWORD };
 
-  expect(await sendRepeatedly(4, () => post('/auth/change-password', body, { client }))).toEqual([
+  expect(await sendRepeatedly(4, () => postRequest('/auth/change-password', body, { client }))).toEqual([
     403, 403, 403, 429,
   ]);
 });

@@ -29,8 +29,9 @@ it('releases the connection when the begin statement fails', async () => {
 });
 
 it('works again after it loses its connection', async () => {
-  const terminate = (transaction) => transaction.execute(sql`select pg_terminate_backend(pg_backend_pid())`);
-  await expect(runTransaction(database, terminate)).rejects.toThrow();
+  const terminateConnection = (transaction) =>
+    transaction.execute(sql`select pg_terminate_backend(pg_backend_pid())`);
+  await expect(runTransaction(database, terminateConnection)).rejects.toThrow();
 
   const { rows } = await runTransaction(database, (transaction) =>
     transaction.execute(sql`select 1 as value`),

@@ -10,7 +10,7 @@ import { showErrorToast, showToast } from '../toast/toast';
 
 export const AddressSection = ({ address }: { address: string | null }) => {
   const { externalApps } = useServices();
-  const copy = (text: string) =>
+  const copyAddress = (text: string) =>
     externalApps.copyText(text).then(
       () => showToast('Address copied'),
       () => showErrorToast("Couldn't copy the address."),
@@ -26,7 +26,7 @@ export const AddressSection = ({ address }: { address: string | null }) => {
       </AppText>
       {address ? (
         <ButtonRow>
-          <Button label="Copy" icon={Copy} onPress={() => copy(address)} />
+          <Button label="Copy" icon={Copy} onPress={() => copyAddress(address)} />
           <Button label="Open in Maps" icon={Navigation} onPress={() => openMaps(address)} />
         </ButtonRow>
       ) : null}

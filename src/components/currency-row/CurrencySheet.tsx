@@ -16,7 +16,7 @@ export const CurrencySheet = ({ currency, onClose }: Props) => {
   const [query, setQuery] = useState('');
   const matches = searchCurrencies(query, currency);
 
-  function choose(code: string) {
+  function chooseCurrency(code: string) {
     onClose();
     commit(() => setCurrency(code));
   }
@@ -43,7 +43,7 @@ export const CurrencySheet = ({ currency, onClose }: Props) => {
             detail={code}
             isChecked={code === currency}
             leading={<CheckMark isChecked={code === currency} />}
-            onPress={() => choose(code)}
+            onPress={() => chooseCurrency(code)}
           />
         ))}
       </View>

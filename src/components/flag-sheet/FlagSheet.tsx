@@ -39,7 +39,7 @@ export const FlagSheet = ({
   const [noteText, setNoteText] = useState(initialDraft.note ?? '');
   const [error, setError] = useState<string>();
 
-  function save() {
+  function saveDraft() {
     const note = flagNoteSchema.safeParse(noteText);
     if (!note.success) setError(note.error.issues[0]?.message);
     else if (onSave({ kind, count, note: note.data })) onClose();
@@ -52,7 +52,7 @@ export const FlagSheet = ({
       isDirty={noteText !== (initialDraft.note ?? '')}
       actions={
         <>
-          <Button label={`Flag as ${kind}`} variant="primary" onPress={save} />
+          <Button label={`Flag as ${kind}`} variant="primary" onPress={saveDraft} />
           {secondaryAction}
         </>
       }

@@ -32,12 +32,12 @@ export function usePackRow(item: ShootItem) {
   const serialSuffix = useRecords((records) => findSerialSuffix(records, item));
   const { flag, flagText } = useGearFlag(item.gearId);
 
-  function pack() {
+  function packAllUnits() {
     if (needsVerification(item)) navigation.navigate('Verify', { shootItemId: item.id });
     else if (commit((records) => packItem(records, item.id))) haptics.play('tap');
   }
 
-  async function unpack() {
+  async function unpackAllUnits() {
     const message = describeUnpackLoss(item);
     const title = `Unpack ${item.nameSnapshot}?`;
     if (
@@ -68,7 +68,7 @@ export function usePackRow(item: ShootItem) {
     ),
     detailTone: flag ? FLAG_TONES[flag.kind] : countTone,
     statusLabel: flag && formatFlagLabel(flag),
-    onPress: item.packed ? unpack : pack,
+    onPress: item.packed ? unpackAllUnits : packAllUnits,
   } as const;
   return { rowProps, flag };
 }

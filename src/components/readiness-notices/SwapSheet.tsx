@@ -68,7 +68,7 @@ export const SwapSheet = ({ warnings, initialItemId, overlappingShoots, onClose 
   const [itemId, setItemId] = useState(initialItemId);
   const chosenItem = warnings.find(({ item }) => item.id === itemId)?.item;
 
-  function swap(item: ShootItem, gearId: string) {
+  function commitSwap(item: ShootItem, gearId: string) {
     commit((records) => swapItem(records, item.id, gearId));
     onClose();
   }
@@ -79,7 +79,7 @@ export const SwapSheet = ({ warnings, initialItemId, overlappingShoots, onClose 
         <Candidates
           item={chosenItem}
           overlappingShoots={overlappingShoots}
-          onChoose={(gearId) => swap(chosenItem, gearId)}
+          onChoose={(gearId) => commitSwap(chosenItem, gearId)}
         />
       ) : (
         <View>

@@ -28,7 +28,7 @@ export const TextSheet = <Value,>({
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
 
-  const save = () => {
+  const saveText = () => {
     const result = schema.safeParse(text);
     if (!result.success) setError(result.error.issues[0]?.message);
     else if (onSave(result.data)) onClose();
@@ -39,7 +39,7 @@ export const TextSheet = <Value,>({
     <Sheet
       title={title}
       isDirty={text !== initialText}
-      actions={<Button label={saveLabel} variant="primary" onPress={save} />}
+      actions={<Button label={saveLabel} variant="primary" onPress={saveText} />}
       onClose={onClose}
     >
       <TextField

@@ -1,11 +1,11 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-function show(type: 'success' | 'error', message: string, visibilityTime: number): void {
+function showMessage(type: 'success' | 'error', message: string, visibilityTime: number): void {
   Toast.show({ type, text1: message, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export const showToast = (message: string): void => show('success', message, 2_500);
+export const showToast = (message: string): void => showMessage('success', message, 2_500);
 
-export const showErrorToast = (message: string): void => show('error', message, 5_000);
+export const showErrorToast = (message: string): void => showMessage('error', message, 5_000);

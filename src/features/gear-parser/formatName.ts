@@ -1,5 +1,5 @@
 import { LIMITS } from '../../services/api/generated/constants';
-import { singularize } from './inflection';
+import { singularizeWord } from './inflection';
 import { hasTrait, toKey } from './lexicon';
 import { hasKind, type Token } from './token';
 import { foldText } from './words';
@@ -9,7 +9,7 @@ export type Maker = { brand: string | null; model: string | null };
 /** Longer runs of letters in a model code are words: "Hero12", not "HERO12". */
 const MAX_CODE_LETTERS = 3;
 
-const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+const capitalizeWord = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 const fitText = (text: string, maxLength: number) => text.slice(0, maxLength).trim();
 
 /** Restores the capitals of a word that was typed in lowercase. */
@@ -20,10 +20,10 @@ function formatWord(word: string, isProperNoun: boolean): string {
   if (word.endsWith('s') && hasTrait(key.slice(0, -1), 'acronym'))
     return `${word.slice(0, -1).toUpperCase()}s`;
   if (!isProperNoun) return word;
-  if (/^i(?:pad|phone|mac)/.test(word)) return `i${capitalize(word.slice(1))}`;
-  if (!/\d/.test(word)) return capitalize(word);
+  if (/^i(?:pad|phone|mac)/.test(word)) return `i${capitalizeWord(word.slice(1))}`;
+  if (!/\d/.test(word)) return capitalizeWord(word);
   return word.replace(/[a-z]+/g, (run) =>
-    run.length > MAX_CODE_LETTERS ? capitalize(run) : run.toUpperCase(),
+    run.length > MAX_CODE_LETTERS ? capitalizeWord(run) : run.toUpperCase(),
   );
 }
 
@@ -37,7 +37,7 @@ function formatToken(token: Token, followsMaker: boolean, isCounted: boolean): s
   // A recognized term is written without its typo. An unknown word is never corrected.
   const isMisspelled = token.category !== undefined && foldText(token.text) !== token.folded;
   const spelling = isMisspelled ? token.folded : token.text;
-  const text = isCounted && isPlural(token) ? singularize(spelling) : spelling;
+  const text = isCounted && isPlural(token) ? singularizeWord(spelling) : spelling;
   if (hasKind(token, 'focalLength', 'aperture')) return text;
   if (token.kind === 'brand' && token.brand && toKey(text) === toKey(token.brand)) return token.brand;
 
@@ -54,7 +54,7 @@ export function formatName(tokens: readonly Token[], isCounted: boolean): string
   const name = tokens
     .map((token, index) => formatToken(token, makerIndex >= 0 && index > makerIndex, isCounted))
     .join(' ');
-  return fitText(/^[a-z][A-Z]/.test(name) ? name : capitalize(name), LIMITS.gearNameLength);
+  return fitText(/^[a-z][A-Z]/.test(name) ? name : capitalizeWord(name), LIMITS.gearNameLength);
 }
 
 /** The brand is the one that is named, or else the one that the model implies. */

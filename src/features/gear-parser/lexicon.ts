@@ -12,7 +12,7 @@ import { POWER } from './catalog/power';
 import { SUPPORT } from './catalog/support';
 import { ORDINARY_WORDS, TRAITS } from './catalog/traits';
 import type { CategoryCatalog, TermList } from './catalog/types';
-import { pluralize } from './inflection';
+import { pluralizeWord } from './inflection';
 import { createSpellingIndex, type SpellingIndex } from './spelling';
 import { foldText } from './words';
 
@@ -97,7 +97,7 @@ function createLexicon(): Lexicon {
       const isPhrase = text.includes(' ');
       const key = isPhrase ? text.replace(/\s/g, '') : text;
       addKey(target, key, term, isPhrase);
-      const pluralKey = pluralTerm && /.[a-z]$/.test(key) && (term.brand ? `${key}s` : pluralize(key));
+      const pluralKey = pluralTerm && /.[a-z]$/.test(key) && (term.brand ? `${key}s` : pluralizeWord(key));
       if (pluralKey && !target.has(pluralKey)) addKey(target, pluralKey, pluralTerm, isPhrase);
     }
   }

@@ -1,5 +1,5 @@
 import { EDITABLE_SHORT_WORDS } from './catalog/traits';
-import { pluralize } from './inflection';
+import { pluralizeWord } from './inflection';
 
 export type SpellingIndex = {
   /** The catalog's words by each of `getBucketKeys` followed by their length. */
@@ -69,6 +69,6 @@ export function correctSpelling(index: SpellingIndex, typed: string): string {
   if (!/^[a-z]{4,16}$/.test(typed) || /(?:ed|ing|ly)$/.test(typed)) return typed;
   const singular = typed.endsWith('s') ? findCorrection(index, typed.slice(0, -1)) : undefined;
   if (singular && !index.correctWords.has(typed))
-    return singular.endsWith('s') ? singular : pluralize(singular);
+    return singular.endsWith('s') ? singular : pluralizeWord(singular);
   return findCorrection(index, typed) ?? typed;
 }

@@ -1,4 +1,4 @@
-import { singularize } from '../gear-parser/inflection';
+import { singularizeWord } from '../gear-parser/inflection';
 import { foldText } from '../gear-parser/words';
 
 const UNIT_NUMBER = / #\d+$/;
@@ -12,6 +12,6 @@ export const removeUnitNumber = (name: string): string => name.replace(UNIT_NUMB
 export function getGearNameKey(name: string): string {
   const folded = foldText(removeUnitNumber(name.trim()));
   // "A7S" and "Air 2S" are models, not plurals.
-  const singular = /\d ?s$/.test(folded) ? folded : singularize(folded);
+  const singular = /\d ?s$/.test(folded) ? folded : singularizeWord(folded);
   return singular.replace(OPTIONAL_WORDS, '').replace(/[\s!-/:-@[-`{-~]/g, '') || folded;
 }

@@ -10,7 +10,7 @@ const buildShootOn = (day, hour, fields = {}) =>
     end: getLocalTime(day, hour + 2).toISOString(),
     ...fields,
   });
-const plan = (changes, now = getLocalTime(1, 12)) =>
+const planRemindersOf = (changes, now = getLocalTime(1, 12)) =>
   planReminders(buildRecords(...changes).records, now, formatTime);
 const listTimes = (reminders) => reminders.map((reminder) => new Date(reminder.time));
 const gear = buildGear();
@@ -18,7 +18,7 @@ const gear = buildGear();
 it('plans the evening before, an hour before the start, and after the end', () => {
   const shoot = buildShootOn(5, 10);
 
-  expect(listTimes(plan([shoot, buildShootItem(shoot, gear)]))).toEqual([
+  expect(listTimes(planRemindersOf([shoot, buildShootItem(shoot, gear)]))).toEqual([
     getLocalTime(4, 19),
     getLocalTime(5, 9),
     getLocalTime(5, 12, 30),
@@ -26,7 +26,10 @@ it('plans the evening before, an hour before the start, and after the end', () =
 });
 
 it('plans one evening reminder for a day with several shoots', () => {
-  const reminders = plan([buildShootOn(5, 14, { title: 'Second' }), buildShootOn(5, 10, { title: 'First' })]);
+  const reminders = planRemindersOf([
+    buildShootOn(5, 14, { title: 'Second' }),
+    buildShootOn(5, 10, { title: 'First' }),
+  ]);
 
   expect(reminders.filter(({ title }) => title === 'Charge and pack tonight')).toMatchObject([
     { body: 'Tomorrow: First at 10:00, and 1 more shoot.' },
@@ -40,21 +43,23 @@ it.each([
 ])('plans nothing an hour before when %s', (_description, shootFields, itemFields) => {
   const shoot = buildShootOn(5, 10, shootFields);
 
-  expect(listTimes(plan([shoot, buildShootItem(shoot, gear, itemFields)]))).not.toContainEqual(
+  expect(listTimes(planRemindersOf([shoot, buildShootItem(shoot, gear, itemFields)]))).not.toContainEqual(
     getLocalTime(5, 9),
   );
 });
 
 it('plans nothing for a done shoot', () => {
-  expect(plan([buildShootOn(5, 10, { state: 'done' })])).toEqual([]);
+  expect(planRemindersOf([buildShootOn(5, 10, { state: 'done' })])).toEqual([]);
 });
 
 it('keeps only the wrap reminder just after the end', () => {
-  expect(listTimes(plan([buildShootOn(5, 10)], getLocalTime(5, 12, 10)))).toEqual([getLocalTime(5, 12, 30)]);
+  expect(listTimes(planRemindersOf([buildShootOn(5, 10)], getLocalTime(5, 12, 10)))).toEqual([
+    getLocalTime(5, 12, 30),
+  ]);
 });
 
 it('keeps the soonest 64 reminders', () => {
-  const reminders = plan(Array.from({ length: 50 }, (_, index) => buildShootOn(52 - index, 10)));
+  const reminders = planRemindersOf(Array.from({ length: 50 }, (_, index) => buildShootOn(52 - index, 10)));
 
   expect(reminders).toHaveLength(MAX_REMINDER_COUNT);
   expect(listTimes(reminders).at(-1)).toEqual(getLocalTime(34, 12, 30));
@@ -67,5 +72,5 @@ it('leaves the address, lockbox code and notes out', () => {
     notes: 'private notes',
   });
 
-  expect(JSON.stringify(plan([shoot, buildShootItem(shoot, gear)]))).not.toContain('private');
+  expect(JSON.stringify(planRemindersOf([shoot, buildShootItem(shoot, gear)]))).not.toContain('private');
 });

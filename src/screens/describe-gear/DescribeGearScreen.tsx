@@ -51,7 +51,7 @@ export const DescribeGearScreen = ({ navigation, route }: ScreenProps<'DescribeG
   const foundMessage = hasNoGear ? NO_GEAR_MESSAGE : `Found ${formatCount(proposals.length, 'item')}`;
   useAnnouncement(isPaused ? foundMessage : undefined);
 
-  function accept(navigate: (acceptance: Acceptance) => void) {
+  function acceptItems(navigate: (acceptance: Acceptance) => void) {
     if (isAccepted.current) return;
     const acceptance = acceptProposals(ownedGearIndex, proposals, createId);
     isAccepted.current = commit(() => acceptance.changes);
@@ -59,14 +59,14 @@ export const DescribeGearScreen = ({ navigation, route }: ScreenProps<'DescribeG
   }
 
   const addToList = () =>
-    accept(({ addedGear }) =>
+    acceptItems(({ addedGear }) =>
       returnTo
         ? navigation.dispatch(returnGear(returnTo, addedGear))
         : navigation.replace('KitEditor', { addedGear }),
     );
 
   const addToInventory = () =>
-    accept(({ changes }) => {
+    acceptItems(({ changes }) => {
       navigation.goBack();
       showToast(`Added ${formatCount(changes.length, 'item')} to your gear`);
     });

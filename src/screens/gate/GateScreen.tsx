@@ -81,12 +81,12 @@ const Gate = ({ shoot }: ShootScreenProps) => {
     if (shouldPass) commit((records) => leaveForShoot(records, shoot.id));
   }, [shouldPass, commit, shoot.id]);
 
-  function leave() {
+  function passGate() {
     if (commit((records) => leaveForShoot(records, shoot.id)))
       openShootScreen(navigation, 'OnSite', shoot.id);
   }
 
-  async function leaveAnyway() {
+  async function overrideGate() {
     const isConfirmed = await confirm({
       title: `Leave without ${formatCount(blockingItems.length, 'required item')}?`,
       message: "Kitcall records what you skipped, and this shoot won't count as a clean run.",
@@ -94,7 +94,7 @@ const Gate = ({ shoot }: ShootScreenProps) => {
       cancelLabel: 'Go back',
       variant: 'caution',
     });
-    if (isConfirmed) leave();
+    if (isConfirmed) passGate();
   }
 
   return (
@@ -108,10 +108,10 @@ const Gate = ({ shoot }: ShootScreenProps) => {
               variant="primary"
               onPress={() => navigation.popTo('Pack', { shootId: shoot.id })}
             />
-            <Button label="Leave anyway" variant="caution" onPress={leaveAnyway} />
+            <Button label="Leave anyway" variant="caution" onPress={overrideGate} />
           </>
         ) : (
-          <Button label="Go on site" variant="primary" onPress={leave} />
+          <Button label="Go on site" variant="primary" onPress={passGate} />
         )
       }
     >

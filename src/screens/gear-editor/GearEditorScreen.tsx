@@ -32,15 +32,15 @@ export const GearEditorScreen = ({ navigation, route }: ScreenProps<'GearEditor'
   const [category, highValue, valueText] = useWatch({ control, name: ['category', 'highValue', 'value'] });
   const purchaseDate = useController({ control, name: 'purchaseDate' });
   const amount = parseAmount(valueText.trim(), money.decimalSeparator);
-  const leave = useDiscardGuard(formState.isDirty);
+  const leaveEditor = useDiscardGuard(formState.isDirty);
 
-  const save = handleSubmit((fields) => {
+  const saveGear = handleSubmit((fields) => {
     const isSaved = commit((records) => [
       ...(fields.value === null ? [] : initializeCurrency(records, money.currency)),
       ...(isNew ? createGear(id, fields) : updateGear(records, id, initialDraft, fields)),
     ]);
     if (!isSaved) return;
-    leave(
+    leaveEditor(
       returnTo
         ? () => navigation.dispatch(returnGear(returnTo, [{ gearId: id, quantity: 1 }]))
         : navigation.goBack,
@@ -50,7 +50,7 @@ export const GearEditorScreen = ({ navigation, route }: ScreenProps<'GearEditor'
   return (
     <Screen
       title={isNew ? 'New gear' : 'Edit gear'}
-      actions={<Button label="Save gear" variant="primary" onPress={save} />}
+      actions={<Button label="Save gear" variant="primary" onPress={saveGear} />}
     >
       <ScrollContent className="gap-4">
         <FormTextField

@@ -43,7 +43,7 @@ export const GearPickerScreen = ({ navigation, route }: ScreenProps<'GearPicker'
   const { returnTo, excludedGearIds } = route.params;
   const { allGear, matches, query, searchFieldProps } = useGearSearch();
   const [chosenIds, setChosenIds] = useState<string[]>([]);
-  const leave = useDiscardGuard(chosenIds.length > 0);
+  const leavePicker = useDiscardGuard(chosenIds.length > 0);
   const choices = useMemo(() => {
     const excludedIds = new Set(excludedGearIds);
     return matches.filter((gear) => !excludedIds.has(gear.id));
@@ -54,10 +54,10 @@ export const GearPickerScreen = ({ navigation, route }: ScreenProps<'GearPicker'
     searchFieldProps.onChange('');
   });
 
-  const toggle = (gearId: string) =>
+  const toggleGear = (gearId: string) =>
     setChosenIds((ids) => (ids.includes(gearId) ? ids.filter((id) => id !== gearId) : [...ids, gearId]));
-  const finish = () =>
-    leave(() =>
+  const returnChosenGear = () =>
+    leavePicker(() =>
       navigation.dispatch(
         returnGear(
           returnTo,
@@ -80,7 +80,7 @@ export const GearPickerScreen = ({ navigation, route }: ScreenProps<'GearPicker'
             label={`Add ${formatCount(chosenIds.length, 'item')}`}
             variant="primary"
             disabled={chosenIds.length === 0}
-            onPress={finish}
+            onPress={returnChosenGear}
           />
         </ButtonRow>
       }
@@ -101,7 +101,11 @@ export const GearPickerScreen = ({ navigation, route }: ScreenProps<'GearPicker'
         <GearList
           gearItems={choices}
           renderGear={(gear) => (
-            <GearChoice gear={gear} isChosen={chosenIds.includes(gear.id)} onPress={() => toggle(gear.id)} />
+            <GearChoice
+              gear={gear}
+              isChosen={chosenIds.includes(gear.id)}
+              onPress={() => toggleGear(gear.id)}
+            />
           )}
         />
       )}

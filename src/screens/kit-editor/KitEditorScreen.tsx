@@ -55,7 +55,7 @@ export const KitEditorScreen = ({ navigation, route }: ScreenProps<'KitEditor'>)
   const [isHintDismissed, setIsHintDismissed] = useState(
     store.records.get('kit', id)?.essentialsHintDismissed ?? false,
   );
-  const leave = useDiscardGuard(formState.isDirty);
+  const leaveEditor = useDiscardGuard(formState.isDirty);
 
   function getChanges(records: RecordReader, draft: KitDraft) {
     if (!isNew) return updateKit(records, id, initialDraft, draft);
@@ -66,7 +66,7 @@ export const KitEditorScreen = ({ navigation, route }: ScreenProps<'KitEditor'>)
     handleSubmit((draft) => {
       if (!commit((records) => getChanges(records, draft))) return;
       if (route.params?.copyOfShootId) showToast('Saved to your kits');
-      leave(navigate);
+      leaveEditor(navigate);
     });
 
   function dismissHint() {
@@ -76,7 +76,7 @@ export const KitEditorScreen = ({ navigation, route }: ScreenProps<'KitEditor'>)
 
   async function handleDelete() {
     const consequence = 'Your gear stays, and shoots planned from this kit keep their lists.';
-    if (await confirmDelete(initialDraft.name, consequence, deleteKit(id))) leave(navigation.goBack);
+    if (await confirmDelete(initialDraft.name, consequence, deleteKit(id))) leaveEditor(navigation.goBack);
   }
 
   return (

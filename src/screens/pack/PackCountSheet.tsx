@@ -12,7 +12,7 @@ export const PackCountSheet = ({ item, onClose }: ItemSheetProps) => {
   const { haptics } = useServices();
   const [count, setCount] = useState(isPartlyPacked(item) ? item.packedCount : item.quantity);
 
-  function save() {
+  function saveCount() {
     // The sheet closes on a failure too, because it would cover the error toast.
     onClose();
     if (commit((records) => packItem(records, item.id, { count }))) haptics.play('tap');
@@ -21,7 +21,7 @@ export const PackCountSheet = ({ item, onClose }: ItemSheetProps) => {
   return (
     <Sheet
       title={item.nameSnapshot}
-      actions={<Button label={`Pack ${count} of ${item.quantity}`} variant="primary" onPress={save} />}
+      actions={<Button label={`Pack ${count} of ${item.quantity}`} variant="primary" onPress={saveCount} />}
       onClose={onClose}
     >
       <Stepper label="In the bag" value={count} min={1} max={item.quantity} onChange={setCount} />

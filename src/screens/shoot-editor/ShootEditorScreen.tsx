@@ -53,14 +53,15 @@ export const ShootEditorScreen = ({ navigation, route }: ScreenProps<'ShootEdito
     defaultValues: initialDraft,
   });
   const { kitProps, lineProps } = useShootGear(control, id);
-  const leave = useDiscardGuard(formState.isDirty);
+  const leaveEditor = useDiscardGuard(formState.isDirty);
 
-  const save = handleSubmit(
+  const saveShoot = handleSubmit(
     (draft) => {
       const isSaved = commit((records) =>
         isNew ? createShoot(records, id, draft) : updateShoot(records, id, initialDraft, draft),
       );
-      if (isSaved) leave(isNew ? () => openShootScreen(navigation, 'ShootDetail', id) : navigation.goBack);
+      if (isSaved)
+        leaveEditor(isNew ? () => openShootScreen(navigation, 'ShootDetail', id) : navigation.goBack);
     },
     // The time fields cannot take focus, so they may be scrolled out of view.
     ({ start, end }) => {
@@ -72,7 +73,7 @@ export const ShootEditorScreen = ({ navigation, route }: ScreenProps<'ShootEdito
   return (
     <Screen
       title={isNew ? 'New shoot' : 'Edit shoot'}
-      actions={<Button label="Save shoot" variant="primary" onPress={save} />}
+      actions={<Button label="Save shoot" variant="primary" onPress={saveShoot} />}
     >
       <ScrollContent className="gap-4">
         <FormTextField control={control} name="title" label="Title" placeholder="Defaults to the address" />

@@ -26,17 +26,17 @@ const Verify = ({ item }: { item: ShootItem }) => {
   const isQuotaExceeded = useUploadState((state) => state.isQuotaExceeded);
   const [isOverriding, setIsOverriding] = useState(false);
   const [isDone, setIsDone] = useState(false);
-  const finish = () => setIsDone(true);
-  const flow = useVerification(item, finish);
+  const closeScreen = () => setIsDone(true);
+  const flow = useVerification(item, closeScreen);
 
   // Leaving in an effect lets the override sheet close first, and makes a double tap leave once.
   useEffect(() => {
     if (isDone) navigation.goBack();
   }, [isDone, navigation]);
 
-  const override = (reason: string) => {
+  const saveOverride = (reason: string) => {
     const isSaved = flow.override(reason);
-    if (isSaved) finish();
+    if (isSaved) closeScreen();
     return isSaved;
   };
 
@@ -45,7 +45,7 @@ const Verify = ({ item }: { item: ShootItem }) => {
       title="Verify"
       actions={
         flow.serialCandidates ? (
-          <Button label="Not now" onPress={finish} />
+          <Button label="Not now" onPress={closeScreen} />
         ) : (
           <VerifyActions
             item={item}
@@ -88,7 +88,7 @@ const Verify = ({ item }: { item: ShootItem }) => {
           initialText=""
           schema={overrideReasonSchema}
           saveLabel="Pack anyway"
-          onSave={override}
+          onSave={saveOverride}
           onClose={() => setIsOverriding(false)}
         />
       )}

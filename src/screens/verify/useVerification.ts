@@ -33,7 +33,7 @@ export function useVerification(item: ShootItem, onDone: () => void) {
 
   useEffect(() => void requestAccess(), [requestAccess]);
 
-  function finish(message: string) {
+  function finishVerification(message: string) {
     haptics.play('success');
     showToast(message);
     onDone();
@@ -44,11 +44,11 @@ export function useVerification(item: ShootItem, onDone: () => void) {
     const verifyResult = kind === 'match' ? 'match' : 'none';
     if (!commitWithPhoto(uri, (_, photoPath) => packWithPhoto(records, item.id, photoPath, verifyResult)))
       return;
-    if (kind === 'match') return finish(MATCH_MESSAGE);
+    if (kind === 'match') return finishVerification(MATCH_MESSAGE);
 
     const canSaveSerial = kind === 'noSerial' && records.get('gearItem', item.gearId) !== undefined;
     const candidates = canSaveSerial ? listSerialCandidates(text ?? '') : [];
-    if (candidates.length === 0) return finish('Photo saved. Packed.');
+    if (candidates.length === 0) return finishVerification('Photo saved. Packed.');
     haptics.play('success');
     setSerialCandidates(candidates);
   }
@@ -65,7 +65,7 @@ export function useVerification(item: ShootItem, onDone: () => void) {
     const isSaved =
       scan &&
       commitWithPhoto(scan.uri, (_, photoPath) => packMatchedGear(records, item.shootId, gear.id, photoPath));
-    if (isSaved) finish(MATCH_MESSAGE);
+    if (isSaved) finishVerification(MATCH_MESSAGE);
   }
 
   function override(reason: string): boolean {
@@ -75,7 +75,7 @@ export function useVerification(item: ShootItem, onDone: () => void) {
   }
 
   function saveSerial(serial: string) {
-    if (commit(() => setGearSerial(records, item.gearId, serial))) finish('Serial saved.');
+    if (commit(() => setGearSerial(records, item.gearId, serial))) finishVerification('Serial saved.');
   }
 
   return {

@@ -26,7 +26,7 @@ export const WrapRow = ({ item }: { item: ShootItem }) => {
   const isReturned = item.wrapResult === 'returned';
   const openFlagSheet = () => openItemSheet(item.id);
 
-  function toggle() {
+  function toggleReturned() {
     const setResult = isReturned ? resetWrapResult : markReturned;
     if (commit((records) => setResult(records, item.id))) haptics.play('tap');
   }
@@ -61,7 +61,7 @@ export const WrapRow = ({ item }: { item: ShootItem }) => {
           onPress={openFlagSheet}
         />
       }
-      onPress={toggle}
+      onPress={toggleReturned}
     />
   );
 };

@@ -42,7 +42,7 @@ const FinishButton = ({ shoot }: ShootScreenProps) => {
   const commit = useCommit();
   const { pendingCount } = useWrapProgress(shoot.id);
 
-  function finish() {
+  function finishShoot() {
     if (commit((records) => finishWrap(records, shoot.id)))
       openShootScreen(navigation, 'WrapResult', shoot.id);
   }
@@ -53,7 +53,7 @@ const FinishButton = ({ shoot }: ShootScreenProps) => {
       label={isBlocked ? `Finish · ${pendingCount} left` : 'Finish'}
       variant="primary"
       disabled={isBlocked}
-      onPress={finish}
+      onPress={finishShoot}
     />
   );
 };

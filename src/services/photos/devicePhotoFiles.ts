@@ -40,7 +40,7 @@ function openDirectory(area: PhotoArea, userId: string): PhotoDirectory {
   };
 }
 
-async function download(url: string, token: string): Promise<string> {
+async function downloadFile(url: string, token: string): Promise<string> {
   const file = new File(Paths.cache, randomUUID() + EXTENSION);
   try {
     await File.downloadFileAsync(url, file, { headers: { Authorization: `Bearer ${token}` } });
@@ -64,7 +64,7 @@ async function createThumbnail(uri: string, width: number): Promise<string> {
 
 export const devicePhotoFiles: PhotoFiles = {
   openDirectory,
-  download,
+  download: downloadFile,
   removeTemporaryFile: (uri) => deleteIfPresent(new File(uri)),
   // React Native's FormData takes a file as this object, which the DOM types do not describe.
   createFormPart: async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob,
