@@ -131,7 +131,7 @@ test('a wedding: two bodies and 60 items, from the ceremony to the reception', a
 
   await test.step('plan and pack', async () => {
     await press(page, 'Plan your first shoot');
-    await typeInto(page, 'Title', 'Lee wedding');
+    await typeInto(page, 'Title', 'Garden wedding');
     await press(page, 'Save shoot');
     await press(page, 'Start packing');
     await press(page, 'Remaining', 'radio');

@@ -154,7 +154,7 @@ test('a long list with a shoot that runs late', async ({ page }) => {
       ...getTimes(60 - index * 24),
     }),
   );
-  const lateShoot = buildShoot({ title: 'Lee wedding', state: 'on_site', ...getTimes(-3) });
+  const lateShoot = buildShoot({ title: 'Garden wedding', state: 'on_site', ...getTimes(-3) });
   await signIn(page, await TestAccount.create([...listings, lateShoot]));
   await captureScreen(page, 'shoots-overrun');
   await typeInto(page, 'Search shoots', 'maple');

@@ -63,8 +63,7 @@ export const GearLinesEditor = ({ screenName, lines, savedItems = [], emptyMessa
           }
         />
         <Button
-          label="Describe"
-          accessibilityLabel="Describe your gear"
+          label="Describe your gear"
           onPress={() => navigation.navigate('DescribeGear', { returnTo: screenName })}
         />
       </ButtonRow>

@@ -12,11 +12,13 @@ export function createDateFormatter(languageTag: string, uses24HourClock: boolea
     const dateTimeFormat = new Intl.DateTimeFormat(languageTag, options);
     return (date: DateInput) => dateTimeFormat.format(new Date(date));
   };
-  const formatTime = createFormat({
+  const formatClock = createFormat({
     hour: 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   });
+  // A no-break space keeps AM and PM on the time's line.
+  const formatTime = (date: DateInput) => formatClock(date).replace(/\s/g, '\u00a0');
   const formatWeekday = createFormat({ weekday: 'short', month: 'short', day: 'numeric' });
   const formatDate = createFormat({ year: 'numeric', month: 'short', day: 'numeric' });
 

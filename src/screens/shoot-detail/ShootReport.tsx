@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { ItemOutcomeSection } from '../../components/item-outcome-row/ItemOutcomeSection';
 import { SectionTitle } from '../../components/section-title/SectionTitle';
 import { VerificationPhoto } from '../../components/verification-photo/VerificationPhoto';
+import { sortShootItems } from '../../features/packing/checklist';
 import type { Shoot, ShootItem } from '../../features/records/types';
 import { listShootItems } from '../../features/shoots/shootState';
 import { listWrappedItems } from '../../features/wrap/wrapProgress';
@@ -11,7 +12,7 @@ import { useRecords } from '../../hooks/useRecords';
 export const ShootReport = ({ shoot }: { shoot: Shoot }) => {
   const items = useRecords((records) => listShootItems(records, shoot.id));
   const isSkipped = (item: ShootItem) => shoot.leftWithMissing.includes(item.id);
-  const photographedItems = items.filter((item) => item.verifiedPhotoPath);
+  const photographedItems = sortShootItems(items.filter((item) => item.verifiedPhotoPath));
   return (
     <>
       <ItemOutcomeSection title="Skipped at the gate" items={items.filter(isSkipped)} />
